@@ -1,0 +1,51 @@
+export type ErrorCode =
+  // General
+  | 'unexpected'
+  | 'cancelled'
+  | 'storage_full'
+  // Database
+  | 'database_key_missing'
+  | 'database_unreadable'
+  | 'database_too_new'
+  | 'encryption_unavailable'
+  // Sessions
+  | 'session_not_found'
+  | 'session_archived'
+  // Items
+  | 'item_not_found'
+  // Counting
+  | 'quantity_out_of_range'
+  | 'undo_outdated'
+  // Sharing
+  | 'sharing_unavailable'
+  // Subscription
+  | 'store_unavailable';
+
+/** The values that the user-facing sentence of an error code interpolates. */
+export type ErrorParameters = Record<string, string | number>;
+
+interface AppErrorOptions extends ErrorOptions {
+  parameters?: ErrorParameters;
+}
+
+/** `message` is technical. The UI shows the sentence that `locales/` holds for `code`. */
+export class AppError extends Error {
+  override readonly name = 'AppError';
+  readonly code: ErrorCode;
+  readonly parameters: ErrorParameters;
+
+  constructor(code: ErrorCode, message: string, options: AppErrorOptions = {}) {
+    super(message, options);
+    this.code = code;
+    this.parameters = options.parameters ?? {};
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'unexpected';
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('cancelled', 'Operation stopped: signal.aborted=true');
+}

@@ -1,0 +1,22 @@
+import { COUNT_STATUSES, getCountStatus, type CountStatus, type ItemQuantities } from './variance';
+
+/** The five filters of the Count list and of reports, in display order. */
+export const STANDARD_FILTERS = ['all', 'variance', 'matching', 'pending', 'critical'] as const;
+
+export type StandardFilter = (typeof STANDARD_FILTERS)[number];
+
+/** `counted` is reached only from its Dashboard card. */
+export type ItemFilter = StandardFilter | 'counted';
+
+export const FILTER_STATUSES: Record<ItemFilter, readonly CountStatus[]> = {
+  all: COUNT_STATUSES,
+  counted: ['red', 'orange', 'yellow', 'green'],
+  variance: ['red', 'orange', 'yellow'],
+  matching: ['green'],
+  pending: ['pending'],
+  critical: ['red'],
+};
+
+export function matchesFilter(item: ItemQuantities, filter: ItemFilter): boolean {
+  return FILTER_STATUSES[filter].includes(getCountStatus(item));
+}
