@@ -1,0 +1,43 @@
+import type { Timestamp } from '../domain/time';
+import type { Billing } from './billing/types';
+import type { DatabaseOpener } from './database/types';
+import type { FilePicker } from './filePicker/types';
+import type { FileStorage } from './fileStorage/types';
+import type { Haptics } from './haptics/types';
+import type { SecureStorage } from './secureStorage/types';
+import type { ShareSheet } from './shareSheet/types';
+
+export interface Clock {
+  getTime: () => Timestamp;
+}
+
+export interface RandomSource {
+  generateId: () => string;
+  generateBytes: (byteCount: number) => Promise<Uint8Array>;
+}
+
+export interface DeviceLocale {
+  languageTag: string;
+  regionCode: string | null;
+  currencyCode: string | null;
+}
+
+export interface LinkOpener {
+  openUrl: (url: string) => Promise<unknown>;
+  openSystemSettings: () => Promise<void>;
+}
+
+/** Everything that the app needs from the device. Each entry point passes its own implementations to `<App>`. */
+export interface AppDependencies {
+  billing: Billing;
+  clock: Clock;
+  databaseOpener: DatabaseOpener;
+  filePicker: FilePicker;
+  fileStorage: FileStorage;
+  haptics: Haptics;
+  linkOpener: LinkOpener;
+  locale: DeviceLocale;
+  random: RandomSource;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+}

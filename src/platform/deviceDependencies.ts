@@ -1,0 +1,28 @@
+import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
+import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+
+import { unavailableBilling } from './billing/unavailableBilling';
+import { expoDatabaseOpener } from './database/expoDatabaseOpener';
+import type { AppDependencies } from './dependencies';
+import { expoFilePicker } from './filePicker/expoFilePicker';
+import { expoFileStorage } from './fileStorage/expoFileStorage';
+import { expoHaptics } from './haptics/expoHaptics';
+import { expoSecureStorage } from './secureStorage/expoSecureStorage';
+import { expoShareSheet } from './shareSheet/expoShareSheet';
+
+export function createDeviceDependencies(): AppDependencies {
+  return {
+    billing: unavailableBilling,
+    clock: { getTime: Date.now },
+    databaseOpener: expoDatabaseOpener,
+    filePicker: expoFilePicker,
+    fileStorage: expoFileStorage,
+    haptics: expoHaptics,
+    linkOpener: { openUrl: openURL, openSystemSettings: openSettings },
+    locale: getLocales()[0],
+    random: { generateId: randomUUID, generateBytes: getRandomBytesAsync },
+    secureStorage: expoSecureStorage,
+    shareSheet: expoShareSheet,
+  };
+}

@@ -1,0 +1,5 @@
+export type SharedFileFormat = 'csv' | 'pdf';
+
+export interface ShareSheet {
+  shareFile: (fileUri: string, format: SharedFileFormat) => Promise<void>;
+}
