@@ -1,0 +1,57 @@
+import { AppError } from '../domain/errors';
+import type { Item } from '../domain/item';
+import { getSortKey } from '../domain/text';
+import { insertRows, updateRows } from './bulkWrites';
+import type { SqlReader, Transaction } from './database';
+import {
+  ITEM_COLUMNS,
+  ITEM_SELECT_LIST,
+  TEXT_KEY_COLUMNS,
+  TEXT_KEY_SOURCES,
+  toItemRow,
+  VARIANCE_KEY_COLUMNS,
+  VARIANCE_KEY_SOURCES,
+  type ItemRow,
+} from './itemColumns';
+
+export async function getItem(reader: SqlReader, itemId: string): Promise<Item> {
+  const item = await reader.getFirst<Item>(`SELECT ${ITEM_SELECT_LIST} FROM items WHERE id = ?`, [itemId]);
+  if (!item) throw new AppError('item_not_found', `No item has itemId=${itemId}`);
+  return item;
+}
+
+/** Ignores case and accents. A SKU can occur in several locations, and ERP products can share one. */
+export function listItemsBySku(reader: SqlReader, sessionId: string, sku: string): Promise<Item[]> {
+  return reader.getAll(`SELECT ${ITEM_SELECT_LIST} FROM items WHERE sessionId = ? AND skuKey = ? ORDER BY position`, [
+    sessionId,
+    getSortKey(sku),
+  ]);
+}
+
+export async function getNextPosition(reader: SqlReader, sessionId: string): Promise<number> {
+  const lastRow = await reader.getFirst<Pick<Item, 'position'>>(
+    'SELECT position FROM items WHERE sessionId = ? ORDER BY position DESC LIMIT 1',
+    [sessionId],
+  );
+  return lastRow ? lastRow.position + 1 : 0;
+}
+
+export function insertItems(transaction: Transaction, items: readonly Item[]): Promise<void> {
+  const columns = [...ITEM_COLUMNS, ...TEXT_KEY_COLUMNS, ...VARIANCE_KEY_COLUMNS];
+  return insertRows(transaction, 'items', columns, items.map(toItemRow));
+}
+
+/**
+ * Writes `fields` of each item, with the keys that derive from those fields.
+ * The keys also depend on fields that are not written, so `items` must have been read in this transaction.
+ */
+export function updateItems(
+  transaction: Transaction,
+  items: readonly Item[],
+  fields: readonly (keyof Item)[],
+): Promise<void> {
+  const columns: (keyof ItemRow)[] = [...fields];
+  if (fields.some((field) => TEXT_KEY_SOURCES.includes(field))) columns.push(...TEXT_KEY_COLUMNS);
+  if (fields.some((field) => VARIANCE_KEY_SOURCES.includes(field))) columns.push(...VARIANCE_KEY_COLUMNS);
+  return updateRows(transaction, 'items', columns, items.map(toItemRow));
+}

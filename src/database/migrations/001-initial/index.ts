@@ -1,0 +1,21 @@
+import { BARCODES_SCHEMA } from './barcodes';
+import { ENTITLEMENT_SCHEMA } from './entitlement';
+import { ERP_SCHEMA } from './erp';
+import { IMPORT_MAPPINGS_SCHEMA } from './importMappings';
+import { ITEMS_SCHEMA } from './items';
+import { LIST_INDEXES_SCHEMA } from './listIndexes';
+import { REPORTS_SCHEMA } from './reports';
+import { SESSIONS_SCHEMA } from './sessions';
+import { TOTALS_SCHEMA } from './totals';
+
+export const INITIAL_SCHEMA: string = [
+  SESSIONS_SCHEMA,
+  ITEMS_SCHEMA,
+  LIST_INDEXES_SCHEMA,
+  TOTALS_SCHEMA,
+  BARCODES_SCHEMA,
+  IMPORT_MAPPINGS_SCHEMA,
+  REPORTS_SCHEMA,
+  ERP_SCHEMA,
+  ENTITLEMENT_SCHEMA,
+].join('\n');

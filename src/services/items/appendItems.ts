@@ -1,0 +1,38 @@
+import { splitIntoBatches } from '../../database/bulkWrites';
+import type { Transaction } from '../../database/database';
+import { getNextPosition, insertItems } from '../../database/items';
+import { getWritableSession } from '../../database/sessions';
+import { throwIfCancelled } from '../../domain/errors';
+import { getBatchRowId } from '../../domain/ids';
+import { DEFAULT_ITEM_FIELDS, type Item, type NewItem } from '../../domain/item';
+import type { ProgressOptions } from '../../domain/progress';
+import type { ServiceContext } from '../context';
+
+/** Stores `newItems` as pending items at the end of the session's file order, and returns them in the same order. */
+export async function appendItems(
+  transaction: Transaction,
+  context: ServiceContext,
+  sessionId: string,
+  newItems: readonly NewItem[],
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<Item[]> {
+  await getWritableSession(transaction, sessionId);
+  const firstPosition = await getNextPosition(transaction, sessionId);
+  const batchId = context.random.generateId();
+  const items = newItems.map((newItem, index): Item => ({
+    ...DEFAULT_ITEM_FIELDS,
+    ...newItem,
+    id: getBatchRowId(batchId, index),
+    sessionId,
+    position: firstPosition + index,
+  }));
+
+  let storedItemCount = 0;
+  for (const batch of splitIntoBatches(items)) {
+    await insertItems(transaction, batch);
+    storedItemCount += batch.length;
+    onProgress?.(storedItemCount / items.length);
+    throwIfCancelled(signal);
+  }
+  return items;
+}
