@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { SIZES, SPACING, type ToneName } from '../../constants/theme';
+import { AppText, type ContentColor } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleColor?: ContentColor;
+  subtitle?: string;
+  /** Shown at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  tone?: ToneName;
+  /** Replaces the chevron of a pressable row. `null` removes it. */
+  trailing?: ReactNode;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  icon,
+  tone,
+  onPress,
+  disabled,
+  trailing = onPress && <Icon name="chevron-right" color="neutral" />,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" color="neutral">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="neutral" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={styles.row} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  return (
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.row} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '55%' },
+});

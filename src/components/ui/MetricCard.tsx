@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, type ToneName } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface MetricCardProps {
+  label: string;
+  value: string;
+  icon?: IconName;
+  tone?: ToneName;
+  onPress?: () => void;
+}
+
+/** Takes an equal share of its row. */
+export function MetricCard({ label, value, icon, tone, onPress }: MetricCardProps): ReactElement {
+  return (
+    <Card accessible aria-label={`${label}: ${value}`} onPress={onPress} style={styles.card}>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View>
+        <AppText variant="secondary" color="neutral" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </AppText>
+        <AppText
+          variant={value.length > 5 ? 'section' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
+  value: { lineHeight: 28 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { RADIUS, SIZES, TEXT_VARIANTS } from '../../constants/theme';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref' | 'style'> {
+  label: string;
+  helpText?: string;
+  /** Replaces `helpText` and marks the field as invalid. */
+  errorText?: string;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({ label, helpText, errorText, ...inputProps }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const hasError = errorText !== undefined;
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label">
+        {label}
+      </AppText>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        error={hasError}
+        outlineStyle={styles.outline}
+        style={[styles.input, !inputProps.multiline && styles.singleLine]}
+        {...inputProps}
+      />
+      {hasError && (
+        <AppText role="alert" aria-live="polite" variant="secondary" color="red">
+          {errorText}
+        </AppText>
+      )}
+      {!hasError && helpText !== undefined && (
+        <AppText variant="secondary" color="neutral">
+          {helpText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  field: { gap: 6 },
+  input: { backgroundColor: colors.surface, fontSize: TEXT_VARIANTS.body.fontSize },
+  singleLine: { height: SIZES.touchTarget },
+  outline: { borderRadius: RADIUS.input },
+}));

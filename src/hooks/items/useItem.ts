@@ -1,0 +1,11 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getItem } from '../../database/items';
+import type { Item } from '../../domain/item';
+import { getItemKey } from '../queryKeys';
+import { useAppContext } from '../useAppContext';
+
+export function useItem(itemId: string): UseQueryResult<Item> {
+  const { database } = useAppContext();
+  return useQuery({ queryKey: getItemKey(itemId), queryFn: () => getItem(database, itemId) });
+}

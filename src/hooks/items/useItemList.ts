@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { getItemPage } from '../../database/itemPages';
+import type { Item } from '../../domain/item';
+import type { ItemCursor, ItemListQuery, ItemPage } from '../../domain/itemList';
+import { getItemListKey } from '../queryKeys';
+import { useAppContext } from '../useAppContext';
+
+function flattenPages(data: InfiniteData<ItemPage>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** The data holds the items of all pages loaded so far. */
+export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]> {
+  const { database } = useAppContext();
+  return useInfiniteQuery({
+    queryKey: getItemListKey(query),
+    queryFn: ({ pageParam }: { pageParam: ItemCursor | null }) => getItemPage(database, query, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: flattenPages,
+    enabled: useIsFocused(),
+  });
+}

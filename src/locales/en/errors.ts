@@ -1,0 +1,27 @@
+import type { ErrorCode } from '../../domain/errors';
+
+/** Each sentence says what happened and what to do next. */
+export const errors: Record<ErrorCode, string> = {
+  // General
+  unexpected: 'Something went wrong. Your saved counts are safe. Please try again.',
+  cancelled: 'Cancelled. Nothing was changed.',
+  storage_full: 'Your phone is out of storage, so this was not saved. Free up some space and try again.',
+  // Database
+  database_key_missing:
+    "The key that unlocks your counts isn't on this phone. This can happen after restoring from a backup. Unlock the phone and retry.",
+  database_unreadable: "Your saved counts can't be unlocked or read. Restart the phone and retry.",
+  database_too_new: 'Your counts were saved by a newer version of ShelfTally. Update the app to open them.',
+  encryption_unavailable: "This copy of ShelfTally can't encrypt your counts. Update the app and retry.",
+  // Sessions
+  session_not_found: 'This count no longer exists. Choose another one.',
+  session_archived: "This count is archived, so it can't be changed.",
+  // Items
+  item_not_found: 'This item is no longer in the count.',
+  // Counting
+  quantity_out_of_range: 'A count must be zero or more and below ten million, so this was not saved.',
+  undo_outdated: "This item has been counted again since, so that change can't be undone.",
+  // Sharing
+  sharing_unavailable: "This phone can't share files right now. Check its restrictions and try again.",
+  // Subscription
+  store_unavailable: "The store can't be reached. Check your connection and try again.",
+};

@@ -1,0 +1,3 @@
+export const sessions = {
+  none: { title: 'No count yet', message: 'Import your product list to start counting.' },
+} as const;
