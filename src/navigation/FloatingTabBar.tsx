@@ -1,0 +1,80 @@
+import CheckListIcon from '@hugeicons/core-free-icons/CheckListIcon';
+import File02Icon from '@hugeicons/core-free-icons/File02Icon';
+import Home07Icon from '@hugeicons/core-free-icons/Home07Icon';
+import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
+import { HugeiconsIcon, type IconSvgElement } from '@hugeicons/react-native';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { AppText } from '../components/ui/AppText';
+import { Touchable } from '../components/ui/Touchable';
+import { RADIUS, SHADOWS, SIZES, SPACING } from '../constants/theme';
+import { useBottomInset } from '../hooks/useTabBarInset';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
+import type { TabParamList } from './routes';
+
+const TABS: readonly { name: keyof TabParamList; icon: IconSvgElement }[] = [
+  { name: 'Dashboard', icon: Home07Icon },
+  { name: 'Count', icon: CheckListIcon },
+  { name: 'Reports', icon: File02Icon },
+  { name: 'Settings', icon: Settings01Icon },
+];
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
+
+  return (
+    <View style={[styles.overlay, { bottom: bottomInset }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ name, icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const tone = isSelected ? 'brand' : 'neutral';
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <HugeiconsIcon icon={icon} size={24} strokeWidth={isSelected ? 2 : 1.6} color={tones[tone].text} />
+              <AppText variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    height: SIZES.tabBar,
+    flexDirection: 'row',
+    borderRadius: RADIUS.banner,
+    backgroundColor: colors.primaryContainer,
+    boxShadow: SHADOWS.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, borderRadius: RADIUS.banner },
+}));

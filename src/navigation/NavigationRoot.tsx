@@ -1,0 +1,28 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { Snackbar } from '../components/ui/Snackbar';
+import type { Theme } from '../constants/theme';
+import { useEntitlementRefresh } from '../hooks/premium/useEntitlementRefresh';
+import { useTheme } from '../hooks/useTheme';
+import { RootNavigator } from './RootNavigator';
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors, card: colors.surface } };
+}
+
+export function NavigationRoot(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  useEntitlementRefresh();
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      {/* Sheets and dialogs render in this host, where they can use queries and navigation. */}
+      <Portal.Host>
+        <RootNavigator />
+      </Portal.Host>
+      <Snackbar />
+    </NavigationContainer>
+  );
+}

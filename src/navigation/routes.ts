@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PremiumFeature } from '../domain/entitlement';
+import type { ItemListQuery } from '../domain/itemList';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  Count: undefined;
+  Reports: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  /** "Save and next" follows `listQuery`. Without it, saving returns to the previous screen. */
+  ItemDetail: { itemId: string; listQuery?: ItemListQuery };
+
+  /** Adds an item to the active session. The parameters prefill the form. */
+  AddItem: { sku?: string; name?: string; barcode?: string; unit?: string; locationName?: string } | undefined;
+  EditItem: { itemId: string };
+
+  History: undefined;
+
+  /** `combine` reads another phone's CSV into the active session. */
+  Import: { intent: 'merge' | 'combine' } | undefined;
+
+  Scanner: undefined;
+
+  Variance: undefined;
+
+  /** Leads through the connection, if none is saved, and the location picker to a new session. */
+  ErpImport: undefined;
+  ErpConnection: undefined;
+  ErpSync: undefined;
+
+  Paywall: { feature: PremiumFeature } | undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
