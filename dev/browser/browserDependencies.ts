@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { AppDependencies } from '../../src/platform/dependencies';
+import type { FilePicker } from '../../src/platform/filePicker/types';
+import type { ShareSheet } from '../../src/platform/shareSheet/types';
+import { createMemoryFileStorage, createMemorySecureStorage, type MemoryFileStorage } from '../memoryStorage';
+import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
+
+const browserFilePicker: FilePicker = {
+  async pickSpreadsheet() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    if (!file) return null;
+    return {
+      name: file.name,
+      byteCount: file.size,
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      // A browser reads the original file and makes no copy.
+      deleteCopy: async () => undefined,
+    };
+  },
+};
+
+/** Sharing a file downloads it. */
+function createDownloadShareSheet({ filesByUri }: MemoryFileStorage): ShareSheet {
+  return {
+    async shareFile(fileUri) {
+      const bytes = filesByUri.get(fileUri);
+      if (!bytes) throw new Error(`No file has fileUri=${fileUri}`);
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob([new Uint8Array(bytes)]));
+      link.download = fileUri.slice(fileUri.lastIndexOf('/') + 1);
+      link.click();
+    },
+  };
+}
+
+/** Replacements for the Expo modules that have no working browser implementation. */
+export function createBrowserDependencies(): Partial<AppDependencies> {
+  const fileStorage = createMemoryFileStorage();
+  return {
+    databaseOpener: unencryptedDatabaseOpener,
+    filePicker: browserFilePicker,
+    fileStorage,
+    secureStorage: createMemorySecureStorage(),
+    shareSheet: createDownloadShareSheet(fileStorage),
+  };
+}

@@ -1,0 +1,20 @@
+import { Platform } from 'react-native';
+
+import type { DatabaseFaults } from './databaseFaults';
+import type { SubscriptionState } from './fakeBilling';
+import type { SampleName } from './samples';
+import type { SessionSeed } from './seedSession';
+
+/** The start state of the browser preview, for screenshots and end-to-end tests. */
+export interface LaunchOptions extends DatabaseFaults {
+  subscription?: SubscriptionState;
+  /** Loaded only into a database that has no session. The last one becomes the active session. */
+  sessions?: (SampleName | SessionSeed)[];
+  hideControls?: boolean;
+}
+
+/** Reads the JSON in the page's `launch` query parameter. */
+export function readLaunchOptions(): LaunchOptions {
+  if (Platform.OS !== 'web') return {};
+  return JSON.parse(new URLSearchParams(window.location.search).get('launch') ?? '{}') as LaunchOptions;
+}

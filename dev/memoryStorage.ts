@@ -1,0 +1,36 @@
+import type { FileStorage } from '../src/platform/fileStorage/types';
+import type { SecretName, SecureStorage } from '../src/platform/secureStorage/types';
+
+export function createMemorySecureStorage(): SecureStorage {
+  const secrets = new Map<SecretName, string>();
+  return {
+    getSecret: async (name) => secrets.get(name) ?? null,
+    setSecret: async (name, value) => void secrets.set(name, value),
+    deleteSecret: async (name) => void secrets.delete(name),
+  };
+}
+
+export interface MemoryFileStorage extends FileStorage {
+  filesByUri: Map<string, Uint8Array>;
+}
+
+function getFileUri(path: string): string {
+  return `memory:///${path}`;
+}
+
+export function createMemoryFileStorage(): MemoryFileStorage {
+  const filesByUri = new Map<string, Uint8Array>();
+  return {
+    filesByUri,
+    getFileUri,
+    async writeFile(path, content) {
+      filesByUri.set(getFileUri(path), typeof content === 'string' ? new TextEncoder().encode(content) : content);
+    },
+    async deleteDirectory(path) {
+      const uriPrefix = getFileUri(path === '' ? '' : `${path}/`);
+      for (const uri of filesByUri.keys()) {
+        if (uri.startsWith(uriPrefix)) filesByUri.delete(uri);
+      }
+    },
+  };
+}
