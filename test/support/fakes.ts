@@ -1,0 +1,46 @@
+import type { MemoryFileStorage } from '../../dev/memoryStorage';
+import type { PickedFile } from '../../src/platform/filePicker/types';
+import type { SharedFileFormat } from '../../src/platform/shareSheet/types';
+
+export const TEST_START_TIME = Date.UTC(2027, 0, 9, 12);
+
+export function createFakeClock() {
+  let currentTime = TEST_START_TIME;
+  return {
+    getTime: () => currentTime,
+    advanceTime: (durationMs: number) => {
+      currentTime += durationMs;
+    },
+  };
+}
+
+/** With no file queued, the picker behaves as if the user cancelled. */
+export function createFakeFilePicker() {
+  const queuedFiles: PickedFile[] = [];
+  return {
+    pickSpreadsheet: async () => queuedFiles.shift() ?? null,
+    queueFile: (name: string, content: string | Uint8Array) => {
+      const bytes = new Uint8Array(Buffer.from(content));
+      const file = {
+        name,
+        byteCount: bytes.length,
+        readBytes: jest.fn(async () => bytes),
+        deleteCopy: jest.fn(async () => undefined),
+      };
+      queuedFiles.push(file);
+      return file;
+    },
+  };
+}
+
+export function createRecordingShareSheet({ filesByUri }: MemoryFileStorage) {
+  const sharedFiles: { fileUri: string; format: SharedFileFormat; content: Buffer }[] = [];
+  return {
+    sharedFiles,
+    shareFile: async (fileUri: string, format: SharedFileFormat) => {
+      const bytes = filesByUri.get(fileUri);
+      if (!bytes) throw new Error(`No file has fileUri=${fileUri}`);
+      sharedFiles.push({ fileUri, format, content: Buffer.from(bytes) });
+    },
+  };
+}

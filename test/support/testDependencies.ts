@@ -1,0 +1,55 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { injectDatabaseFaults, type DatabaseFaults } from '../../dev/databaseFaults';
+import { createFakeBilling, type SubscriptionState } from '../../dev/fakeBilling';
+import { createMemoryFileStorage, createMemorySecureStorage } from '../../dev/memoryStorage';
+import type { AppDependencies, DeviceLocale } from '../../src/platform/dependencies';
+import { registerCleanup } from './cleanup';
+import { createFakeClock, createFakeFilePicker, createRecordingShareSheet } from './fakes';
+import { createNodeDatabaseOpener } from './nodeDatabaseOpener';
+
+export interface TestDeviceOptions {
+  subscription?: SubscriptionState;
+  locale?: DeviceLocale;
+}
+
+export const US_LOCALE = { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' };
+export const GERMAN_LOCALE = { languageTag: 'de-DE', regionCode: 'DE', currencyCode: 'EUR' };
+
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'shelftally-'));
+  registerCleanup(() => rmSync(directory, { recursive: true }));
+  return directory;
+}
+
+/** A device with a fresh install: real SQLCipher in a temporary directory, and recording fakes for the rest. */
+export function createTestDependencies({ subscription = 'none', locale = US_LOCALE }: TestDeviceOptions = {}) {
+  const databasePath = path.join(createTemporaryDirectory(), 'shelftally.db');
+  const databaseFaults: DatabaseFaults = {};
+  const clock = createFakeClock();
+  const fileStorage = createMemoryFileStorage();
+
+  const dependencies = {
+    billing: createFakeBilling(clock, subscription),
+    clock,
+    databaseOpener: injectDatabaseFaults(createNodeDatabaseOpener(databasePath), databaseFaults),
+    filePicker: createFakeFilePicker(),
+    fileStorage,
+    haptics: { playHaptic: jest.fn() },
+    linkOpener: {
+      openUrl: jest.fn().mockResolvedValue(true),
+      openSystemSettings: jest.fn().mockResolvedValue(undefined),
+    },
+    locale,
+    random: { generateId: randomUUID, generateBytes: async (byteCount: number) => randomBytes(byteCount) },
+    secureStorage: createMemorySecureStorage(),
+    shareSheet: createRecordingShareSheet(fileStorage),
+  } satisfies AppDependencies;
+
+  return { ...dependencies, databasePath, databaseFaults };
+}
+
+export type TestDependencies = ReturnType<typeof createTestDependencies>;
