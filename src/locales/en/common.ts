@@ -28,4 +28,18 @@ export const common = {
     critical: 'Critical',
   },
   itemStatus: { pending: 'Pending', counted: 'Counted', match: 'Match', critical: 'Critical' },
+  varianceReasons: {
+    damaged: 'Damaged',
+    expired: 'Expired',
+    lost_or_stolen: 'Lost or stolen',
+    misplaced: 'Misplaced',
+    receiving_error: 'Receiving error',
+    other: 'Other',
+  },
+  unsavedChanges: {
+    title: 'Leave without saving?',
+    message: "What you entered here hasn't been saved.",
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
 } as const;
