@@ -68,10 +68,10 @@ describe('saveCountedQuantity', () => {
 
   it('rejects the undo of a count that has changed since', async () => {
     const { saveCount } = await createPendingItem();
-    const { event } = await saveCount({ type: 'replace', quantity: toQuantity(6) });
+    const savedCount = await saveCount({ type: 'replace', quantity: toQuantity(6) });
     await saveCount({ type: 'add', quantity: ONE_UNIT });
 
-    await expect(saveCount({ type: 'undo', event })).rejects.toMatchObject({ code: 'undo_outdated' });
+    await expect(saveCount({ type: 'undo', savedCount })).rejects.toMatchObject({ code: 'undo_outdated' });
   });
 
   it('leaves the item pending when its event cannot be written', async () => {

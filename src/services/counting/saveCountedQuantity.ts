@@ -1,30 +1,38 @@
 import { getItem } from '../../database/items';
+import { getAnnotation, isSameAnnotation, type ItemAnnotation } from '../../domain/annotation';
 import { AppError } from '../../domain/errors';
-import type { CountEvent, CountMethod, Item } from '../../domain/item';
+import type { CountMethod, Item } from '../../domain/item';
 import type { Quantity } from '../../domain/quantity';
 import type { ServiceContext } from '../context';
-import { writeCount, type SavedCount } from './writeCounts';
+import { writeCount, type CountOverrides, type SavedCount } from './writeCounts';
 
 export type CountOperation =
   | { type: 'replace'; quantity: Quantity }
   | { type: 'add'; quantity: Quantity }
   | { type: 'reset' }
-  | { type: 'undo'; event: CountEvent };
+  | { type: 'undo'; savedCount: SavedCount };
 
 export interface CountRequest {
   itemId: string;
   operation: CountOperation;
   method: CountMethod;
+  /** A note and reason to store in the same transaction. */
+  annotation?: ItemAnnotation;
 }
 
 /** Reads the item inside the transaction, so an addition never starts from an outdated value on screen. */
 export function saveCountedQuantity(
   context: ServiceContext,
-  { itemId, operation, method }: CountRequest,
+  { itemId, operation, method, annotation }: CountRequest,
 ): Promise<SavedCount> {
   return context.database.runTransaction(async (transaction) => {
     const item = await getItem(transaction, itemId);
-    return writeCount(transaction, context, { item, newQty: getNewQuantity(item, operation), method });
+    const newQty = getNewQuantity(item, operation);
+    const overrides =
+      operation.type === 'undo'
+        ? getRestoredFields(item, operation.savedCount)
+        : getAnnotation({ ...item, ...annotation, countedQty: newQty });
+    return writeCount(transaction, context, { item, newQty, method, overrides });
   });
 }
 
@@ -36,10 +44,19 @@ export function getNewQuantity(item: Item, operation: CountOperation): Quantity 
       return (item.countedQty ?? 0) + operation.quantity;
     case 'reset':
       return null;
-    case 'undo':
-      if (item.countedQty !== operation.event.newQty) {
-        throw new AppError('undo_outdated', `Cannot undo eventId=${operation.event.id}: countedQty changed after it`);
+    case 'undo': {
+      const { event } = operation.savedCount;
+      if (item.countedQty !== event.newQty) {
+        throw new AppError('undo_outdated', `Cannot undo eventId=${event.id}: countedQty changed after it`);
       }
-      return operation.event.oldQty;
+      return event.oldQty;
+    }
   }
+}
+
+/** A note or reason that was edited after `savedCount` is kept. */
+function getRestoredFields(currentItem: Item, { item, previousItem }: SavedCount): CountOverrides {
+  const { countedAt, recountRequestedAt } = previousItem;
+  const { note, varianceReason } = isSameAnnotation(currentItem, item) ? previousItem : currentItem;
+  return { countedAt, recountRequestedAt, ...getAnnotation({ ...previousItem, note, varianceReason }) };
 }

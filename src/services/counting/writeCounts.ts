@@ -3,6 +3,7 @@ import type { Transaction } from '../../database/database';
 import { ERP_COLUMNS } from '../../database/itemColumns';
 import { updateItems } from '../../database/items';
 import { getWritableSession, updateSession } from '../../database/sessions';
+import { ANNOTATION_FIELDS, type ItemAnnotation } from '../../domain/annotation';
 import { AppError } from '../../domain/errors';
 import { getBatchRowId } from '../../domain/ids';
 import type { CountEvent, CountMethod, Item } from '../../domain/item';
@@ -10,6 +11,8 @@ import { isQuantityInRange, type Quantity } from '../../domain/quantity';
 import { getErpChangesAfterCount } from '../../domain/syncState';
 import type { Timestamp } from '../../domain/time';
 import type { ServiceContext } from '../context';
+
+export type CountOverrides = Partial<ItemAnnotation & Pick<Item, 'countedAt' | 'recountRequestedAt'>>;
 
 export interface CountChange {
   /** The item as read in the current transaction. */
@@ -19,6 +22,8 @@ export interface CountChange {
   method: CountMethod;
   /** The time of a count that was made earlier, such as one from a backup. */
   countedAt?: Timestamp;
+  /** Stored with the count, in place of the values that a new count otherwise gives these fields. */
+  overrides?: CountOverrides;
 }
 
 export interface SavedCount {
@@ -27,7 +32,13 @@ export interface SavedCount {
   event: CountEvent;
 }
 
-const COUNT_FIELDS: readonly (keyof Item)[] = ['countedQty', 'countedAt', 'recountRequestedAt', ...ERP_COLUMNS];
+const COUNT_FIELDS: readonly (keyof Item)[] = [
+  'countedQty',
+  'countedAt',
+  'recountRequestedAt',
+  ...ANNOTATION_FIELDS,
+  ...ERP_COLUMNS,
+];
 
 /** Writes one count inside the caller's transaction. */
 export async function writeCount(
@@ -71,6 +82,7 @@ function buildSavedCount(change: CountChange, eventId: string, currentTime: Time
       countedQty: newQty,
       countedAt: newQty === null ? null : countedAt,
       recountRequestedAt: null,
+      ...change.overrides,
     },
     previousItem: item,
     event: { id: eventId, itemId: item.id, oldQty: item.countedQty, newQty, at: countedAt, method },
