@@ -1,24 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CountSession } from '../../domain/session';
 import { useActiveSession } from '../../hooks/sessions/useActiveSession';
-import { Button } from '../ui/Button';
 import { QueryView } from '../ui/QueryView';
 import { ScreenScrollView } from '../ui/Screen';
-import { StateCard } from '../ui/StateCard';
+import { IllustratedMessage } from './IllustratedMessage';
+import { ImportButtons } from './ImportButtons';
 
 interface ActiveSessionViewProps {
   /** The header of the loading, error and no-session states. */
   fallbackHeader: ReactNode;
+  /** Replaces the default content of the no-session state. */
+  emptyContent?: ReactNode;
   children: (session: CountSession) => ReactNode;
 }
 
 /** The content of a screen that needs the active session. Switching sessions resets the state of `children`. */
-export function ActiveSessionView({ fallbackHeader, children }: ActiveSessionViewProps): ReactElement {
+export function ActiveSessionView({ fallbackHeader, emptyContent, children }: ActiveSessionViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const sessionQuery = useActiveSession();
   if (sessionQuery.data) return <Fragment key={sessionQuery.data.id}>{children(sessionQuery.data)}</Fragment>;
   return (
@@ -26,11 +26,14 @@ export function ActiveSessionView({ fallbackHeader, children }: ActiveSessionVie
       {fallbackHeader}
       <ScreenScrollView>
         <QueryView query={sessionQuery}>
-          {() => (
-            <StateCard icon="package" title={t('sessions.none.title')} message={t('sessions.none.message')}>
-              <Button label={t('common.importSpreadsheet')} onPress={() => navigation.navigate('Import')} />
-            </StateCard>
-          )}
+          {() =>
+            emptyContent ?? (
+              <>
+                <IllustratedMessage title={t('sessions.none.title')} message={t('sessions.none.message')} />
+                <ImportButtons />
+              </>
+            )
+          }
         </QueryView>
       </ScreenScrollView>
     </>

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SIZES, SPACING } from '../../constants/theme';
 import type { CountSession } from '../../domain/session';
-import { TabHeader } from '../ui/ScreenHeader';
+import { useSessionStatusText } from '../../hooks/sessions/useSessionStatusText';
+import { AppText } from '../ui/AppText';
 
 interface SessionHeaderProps {
   session: CountSession;
@@ -11,5 +14,23 @@ interface SessionHeaderProps {
 
 /** The header of the tabs that show the active session. */
 export function SessionHeader({ session, action }: SessionHeaderProps): ReactElement {
-  return <TabHeader title={session.name} action={action} />;
+  const statusText = useSessionStatusText(session);
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="overline" color="neutral" numberOfLines={1}>
+          {statusText}
+        </AppText>
+        <AppText role="heading" variant="title" numberOfLines={1}>
+          {session.name}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  titles: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+});

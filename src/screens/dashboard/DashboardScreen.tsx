@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyDashboard } from '../../components/dashboard/EmptyDashboard';
+import { SessionDashboard } from '../../components/dashboard/SessionDashboard';
+import { ActiveSessionView } from '../../components/sessions/ActiveSessionView';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 
@@ -8,7 +11,9 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.Dashboard')} />
+      <ActiveSessionView fallbackHeader={<TabHeader title={t('common.appName')} />} emptyContent={<EmptyDashboard />}>
+        {(session) => <SessionDashboard session={session} />}
+      </ActiveSessionView>
     </Screen>
   );
 }
