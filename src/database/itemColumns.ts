@@ -2,7 +2,21 @@ import type { Item } from '../domain/item';
 import { getSortKey, normalizeText } from '../domain/text';
 import { getCountStatus, getSeverityRank, getVariancePercent } from '../domain/variance';
 
-export const ERP_COLUMNS = ['erpProductId', 'erpLocationId', 'syncState', 'syncError'] as const;
+export const ERP_COLUMNS = [
+  'erpProductId',
+  'erpLocationId',
+  'baselineQty',
+  'movementOffsetQty',
+  'uploadRestriction',
+  'syncState',
+  'syncMode',
+  'syncFailureReason',
+  'syncError',
+  'conflictQty',
+  'draftQty',
+  'unconfirmedQty',
+  'idempotencyKey',
+] as const;
 
 export const ITEM_COLUMNS: readonly (keyof Item)[] = [
   'id',

@@ -73,4 +73,6 @@ export interface CountEvent {
   newQty: Quantity | null;
   at: Timestamp;
   method: CountMethod;
+  /** The `movementOffsetQty` that this event removed from the item, which its undo adds back. */
+  clearedOffsetQty: Quantity;
 }

@@ -10,6 +10,10 @@ export interface CountSession {
   status: SessionStatus;
   source: SessionSource;
   erpLocationIds: number[];
+  /** The server and database that the items' ERP ids belong to. */
+  erpUrl: string | null;
+  erpDatabase: string | null;
+  erpLastSyncAt: Timestamp | null;
   countMode: CountMode;
   /** The ISO 4217 code of the items' `unitCost`. */
   currencyCode: string;

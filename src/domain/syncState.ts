@@ -1,24 +1,96 @@
 import type { Quantity } from './quantity';
 
-export type SyncState = 'none' | 'queued' | 'draft_sent' | 'applied' | 'failed';
+export const SYNC_STATES = ['none', 'queued', 'draft_sent', 'applied', 'failed'] as const;
+
+export type SyncState = (typeof SYNC_STATES)[number];
+
+export const SYNC_MODES = ['draft', 'apply'] as const;
+
+export type SyncMode = (typeof SYNC_MODES)[number];
+
+export const SYNC_FAILURE_REASONS = [
+  'stock_moved',
+  'refused',
+  'negative_target',
+  'product_missing',
+  'location_missing',
+  'unconfirmed',
+] as const;
+
+export type SyncFailureReason = (typeof SYNC_FAILURE_REASONS)[number];
+
+/** Stock whose total cannot be attributed to one row in the ERP, so its count is never written. */
+export const UPLOAD_RESTRICTIONS = ['tracked', 'several_packages'] as const;
+
+export type UploadRestriction = (typeof UPLOAD_RESTRICTIONS)[number];
+
+/** A `correction` fixes the figure of the original count. A `recount` describes the shelf as it is now. */
+export type CountEditKind = 'correction' | 'recount';
 
 /** An item's link to the ERP and the progress of its upload. */
 export interface ErpFields {
   erpProductId: number | null;
   erpLocationId: number | null;
+  /** The signed ERP quantity that the count relates to. Any other quantity in the ERP means that stock has moved. */
+  baselineQty: Quantity | null;
+  /** The signed stock movement after the count. An upload sends `countedQty + movementOffsetQty`. */
+  movementOffsetQty: Quantity;
+  uploadRestriction: UploadRestriction | null;
+  /** A `queued` item without a count waits for the removal of its draft. */
   syncState: SyncState;
+  /** The mode in which the item was last queued. */
+  syncMode: SyncMode | null;
+  syncFailureReason: SyncFailureReason | null;
+  /** The server's message, for the reason `refused`. */
   syncError: string | null;
+  /** The signed ERP quantity, for the reason `stock_moved`. */
+  conflictQty: Quantity | null;
+  /** The draft that this app has left in the ERP. */
+  draftQty: Quantity | null;
+  /** The quantity of a write whose outcome is unknown. It is stored before the request is sent. */
+  unconfirmedQty: Quantity | null;
+  /** Set when the unconfirmed write is an apply. It names the resulting stock move in the ERP. */
+  idempotencyKey: string | null;
 }
+
+export const NO_FAILURE = { syncFailureReason: null, syncError: null, conflictQty: null } as const;
+export const NO_UNCONFIRMED_WRITE = { unconfirmedQty: null, idempotencyKey: null } as const;
 
 export const DEFAULT_ERP_FIELDS: ErpFields = {
   erpProductId: null,
   erpLocationId: null,
+  baselineQty: null,
+  movementOffsetQty: 0,
+  uploadRestriction: null,
   syncState: 'none',
-  syncError: null,
+  syncMode: null,
+  draftQty: null,
+  ...NO_FAILURE,
+  ...NO_UNCONFIRMED_WRITE,
 };
 
-/** A changed count needs uploading again. A queued item stays queued unless it is reset. */
-export function getErpChangesAfterCount(item: ErpFields, newQty: Quantity | null): Partial<ErpFields> {
-  const staysQueued = item.syncState === 'queued' && newQty !== null;
-  return { syncState: staysQueued ? 'queued' : 'none', syncError: null };
+/** When this is true, the user must say whether an edit is a correction or a recount. */
+export function hasMovementOffset(item: ErpFields): boolean {
+  return item.movementOffsetQty !== 0;
+}
+
+/** Returns the quantities that a draft from this app can have in the ERP. */
+export function listPossibleDrafts({ draftQty, unconfirmedQty }: ErpFields): Quantity[] {
+  return [draftQty, unconfirmedQty].filter((quantity) => quantity !== null);
+}
+
+/** A changed count needs uploading again. A reset dequeues the item, or queues the removal of its draft. */
+export function getErpChangesAfterCount(
+  item: ErpFields & { countedQty: Quantity | null },
+  newQty: Quantity | null,
+  newOffsetQty: Quantity = item.movementOffsetQty,
+): Partial<ErpFields> {
+  if (newQty === item.countedQty && newOffsetQty === item.movementOffsetQty) return {};
+  if (newQty === null) {
+    const hasUnconfirmedDraft = item.unconfirmedQty !== null && item.idempotencyKey === null;
+    const hasDraft = item.draftQty !== null || hasUnconfirmedDraft;
+    return { ...NO_FAILURE, movementOffsetQty: 0, syncState: hasDraft ? 'queued' : 'none', syncMode: null };
+  }
+  const staysQueued = item.syncState === 'queued' && item.countedQty !== null;
+  return { ...NO_FAILURE, movementOffsetQty: newOffsetQty, syncState: staysQueued ? 'queued' : 'none' };
 }

@@ -3,6 +3,7 @@ import { getAnnotation, isSameAnnotation, type ItemAnnotation } from '../../doma
 import { AppError } from '../../domain/errors';
 import type { CountMethod, Item } from '../../domain/item';
 import type { Quantity } from '../../domain/quantity';
+import type { CountEditKind } from '../../domain/syncState';
 import type { ServiceContext } from '../context';
 import { writeCount, type CountOverrides, type SavedCount } from './writeCounts';
 

@@ -22,6 +22,8 @@ export interface CountChange {
   method: CountMethod;
   /** The time of a count that was made earlier, such as one from a backup. */
   countedAt?: Timestamp;
+  /** The item's new `movementOffsetQty`. Omitted, the offset is kept unless the item is reset. */
+  newOffsetQty?: Quantity;
   /** Stored with the count, in place of the values that a new count otherwise gives these fields. */
   overrides?: CountOverrides;
 }
@@ -75,17 +77,19 @@ function buildSavedCount(change: CountChange, eventId: string, currentTime: Time
   if (newQty !== null && !isQuantityInRange(newQty)) {
     throw new AppError('quantity_out_of_range', `Cannot save countedQty=${newQty} for itemId=${item.id}`);
   }
+  const erpChanges = getErpChangesAfterCount(item, newQty, change.newOffsetQty);
+  const clearedOffsetQty = item.movementOffsetQty - (erpChanges.movementOffsetQty ?? item.movementOffsetQty);
   return {
     item: {
       ...item,
-      ...getErpChangesAfterCount(item, newQty),
+      ...erpChanges,
       countedQty: newQty,
       countedAt: newQty === null ? null : countedAt,
       recountRequestedAt: null,
       ...change.overrides,
     },
     previousItem: item,
-    event: { id: eventId, itemId: item.id, oldQty: item.countedQty, newQty, at: countedAt, method },
+    event: { id: eventId, itemId: item.id, oldQty: item.countedQty, newQty, at: countedAt, method, clearedOffsetQty },
   };
 }
 

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../context';
 const DEFAULT_CURRENCY_CODE = 'USD';
 
 export type NewSession = Pick<CountSession, 'name'> &
-  Partial<Pick<CountSession, 'source' | 'erpLocationIds' | 'countMode' | 'currencyCode'>>;
+  Partial<Pick<CountSession, 'source' | 'erpLocationIds' | 'erpUrl' | 'erpDatabase' | 'countMode' | 'currencyCode'>>;
 
 /** Stores an empty draft session and makes it the active one. */
 export async function addSession(
@@ -21,6 +21,9 @@ export async function addSession(
     status: 'draft',
     source: newSession.source ?? 'spreadsheet',
     erpLocationIds: newSession.erpLocationIds ?? [],
+    erpUrl: newSession.erpUrl ?? null,
+    erpDatabase: newSession.erpDatabase ?? null,
+    erpLastSyncAt: null,
     countMode: newSession.countMode ?? 'standard',
     currencyCode: newSession.currencyCode ?? context.locale.currencyCode ?? DEFAULT_CURRENCY_CODE,
     createdAt,

@@ -19,8 +19,17 @@ export const ITEMS_SCHEMA = `
 
     erpProductId INTEGER,
     erpLocationId INTEGER,
+    baselineQty INTEGER,
+    movementOffsetQty INTEGER NOT NULL,
+    uploadRestriction TEXT,
     syncState TEXT NOT NULL,
+    syncMode TEXT,
+    syncFailureReason TEXT,
     syncError TEXT,
+    conflictQty INTEGER,
+    draftQty INTEGER,
+    unconfirmedQty INTEGER,
+    idempotencyKey TEXT,
 
     -- Derived from the columns above by every write.
     searchText TEXT NOT NULL,
@@ -40,7 +49,8 @@ export const ITEMS_SCHEMA = `
     oldQty INTEGER,
     newQty INTEGER,
     at INTEGER NOT NULL,
-    method TEXT NOT NULL
+    method TEXT NOT NULL,
+    clearedOffsetQty INTEGER NOT NULL
   ) STRICT;
 
   CREATE INDEX countEventsByItem ON countEvents (itemId);

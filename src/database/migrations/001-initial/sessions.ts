@@ -5,6 +5,9 @@ export const SESSIONS_SCHEMA = `
     status TEXT NOT NULL,
     source TEXT NOT NULL,
     erpLocationIds TEXT NOT NULL, -- JSON array of integers
+    erpUrl TEXT,
+    erpDatabase TEXT,
+    erpLastSyncAt INTEGER,
     countMode TEXT NOT NULL,
     currencyCode TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
