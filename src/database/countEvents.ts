@@ -2,15 +2,7 @@ import type { CountEvent } from '../domain/item';
 import { insertRows } from './bulkWrites';
 import type { SqlReader, Transaction } from './database';
 
-const EVENT_COLUMNS: readonly (keyof CountEvent)[] = [
-  'id',
-  'itemId',
-  'oldQty',
-  'newQty',
-  'at',
-  'method',
-  'clearedOffsetQty',
-];
+const EVENT_COLUMNS: readonly (keyof CountEvent)[] = ['id', 'itemId', 'oldQty', 'newQty', 'at', 'method'];
 
 export function insertCountEvents(transaction: Transaction, events: readonly CountEvent[]): Promise<void> {
   return insertRows(transaction, 'countEvents', EVENT_COLUMNS, events);

@@ -73,6 +73,4 @@ export interface CountEvent {
   newQty: Quantity | null;
   at: Timestamp;
   method: CountMethod;
-  /** The `movementOffsetQty` that this event removed from the item, which its undo adds back. */
-  clearedOffsetQty: Quantity;
 }

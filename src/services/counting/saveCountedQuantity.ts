@@ -19,21 +19,24 @@ export interface CountRequest {
   method: CountMethod;
   /** A note and reason to store in the same transaction. */
   annotation?: ItemAnnotation;
+  /** Matters only for an item with a movement offset. The default is `correction`. */
+  editKind?: CountEditKind;
 }
 
 /** Reads the item inside the transaction, so an addition never starts from an outdated value on screen. */
 export function saveCountedQuantity(
   context: ServiceContext,
-  { itemId, operation, method, annotation }: CountRequest,
+  { itemId, operation, method, annotation, editKind }: CountRequest,
 ): Promise<SavedCount> {
   return context.database.runTransaction(async (transaction) => {
     const item = await getItem(transaction, itemId);
     const newQty = getNewQuantity(item, operation);
+    const newOffsetQty = editKind === 'recount' ? 0 : item.movementOffsetQty + getRestoredOffset(operation);
     const overrides =
       operation.type === 'undo'
         ? getRestoredFields(item, operation.savedCount)
         : getAnnotation({ ...item, ...annotation, countedQty: newQty });
-    return writeCount(transaction, context, { item, newQty, method, overrides });
+    return writeCount(transaction, context, { item, newQty, newOffsetQty, method, overrides });
   });
 }
 
@@ -53,6 +56,13 @@ export function getNewQuantity(item: Item, operation: CountOperation): Quantity 
       return event.oldQty;
     }
   }
+}
+
+/** An undo adds back the movement offset that its count had cleared. */
+function getRestoredOffset(operation: CountOperation): Quantity {
+  if (operation.type !== 'undo') return 0;
+  const { previousItem, item } = operation.savedCount;
+  return previousItem.movementOffsetQty - item.movementOffsetQty;
 }
 
 /** A note or reason that was edited after `savedCount` is kept. */

@@ -77,19 +77,17 @@ function buildSavedCount(change: CountChange, eventId: string, currentTime: Time
   if (newQty !== null && !isQuantityInRange(newQty)) {
     throw new AppError('quantity_out_of_range', `Cannot save countedQty=${newQty} for itemId=${item.id}`);
   }
-  const erpChanges = getErpChangesAfterCount(item, newQty, change.newOffsetQty);
-  const clearedOffsetQty = item.movementOffsetQty - (erpChanges.movementOffsetQty ?? item.movementOffsetQty);
   return {
     item: {
       ...item,
-      ...erpChanges,
+      ...getErpChangesAfterCount(item, newQty, change.newOffsetQty),
       countedQty: newQty,
       countedAt: newQty === null ? null : countedAt,
       recountRequestedAt: null,
       ...change.overrides,
     },
     previousItem: item,
-    event: { id: eventId, itemId: item.id, oldQty: item.countedQty, newQty, at: countedAt, method, clearedOffsetQty },
+    event: { id: eventId, itemId: item.id, oldQty: item.countedQty, newQty, at: countedAt, method },
   };
 }
 

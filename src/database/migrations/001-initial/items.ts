@@ -49,8 +49,7 @@ export const ITEMS_SCHEMA = `
     oldQty INTEGER,
     newQty INTEGER,
     at INTEGER NOT NULL,
-    method TEXT NOT NULL,
-    clearedOffsetQty INTEGER NOT NULL
+    method TEXT NOT NULL
   ) STRICT;
 
   CREATE INDEX countEventsByItem ON countEvents (itemId);
