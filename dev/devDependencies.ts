@@ -22,6 +22,10 @@ export function createDevDependencies(launchOptions: LaunchOptions): DevDependen
   return {
     ...deviceDependencies,
     ...createHostReplacements(),
-    billing: createFakeBilling(deviceDependencies.clock, launchOptions.subscription ?? 'none'),
+    billing: createFakeBilling(
+      deviceDependencies.clock,
+      launchOptions.subscription ?? 'none',
+      launchOptions.storeResponse,
+    ),
   };
 }

@@ -11,6 +11,8 @@ import { NavigationRoot } from './navigation/NavigationRoot';
 import type { AppDependencies } from './platform/dependencies';
 import { RecoveryScreen } from './screens/startup/RecoveryScreen';
 import type { AppContext } from './services/context';
+import { createSubscriptionService } from './services/subscription/subscriptionService';
+import { updateEntitlement } from './store/entitlementStore';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -40,7 +42,11 @@ interface StartedAppProps {
 /** Mounted once per opened database, so no cached query outlives its database. */
 function StartedApp({ context, deleteAllData }: StartedAppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const runningApp = useMemo(() => ({ ...context, deleteAllData }), [context, deleteAllData]);
+  const [subscriptionService] = useState(() => createSubscriptionService(context, updateEntitlement));
+  const runningApp = useMemo(
+    () => ({ ...context, subscriptionService, deleteAllData }),
+    [context, subscriptionService, deleteAllData],
+  );
   return (
     <RunningAppContext value={runningApp}>
       <QueryClientProvider client={queryClient}>

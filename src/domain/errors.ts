@@ -19,6 +19,9 @@ export type ErrorCode =
   // Sharing
   | 'sharing_unavailable'
   // Subscription
+  | 'nothing_to_restore'
+  | 'store_refused'
+  | 'store_timeout'
   | 'store_unavailable';
 
 /** The values that the user-facing sentence of an error code interpolates. */

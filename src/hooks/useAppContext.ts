@@ -1,8 +1,10 @@
 import { createContext, use } from 'react';
 
 import type { AppContext } from '../services/context';
+import type { SubscriptionService } from '../services/subscription/subscriptionService';
 
 export interface RunningApp extends AppContext {
+  subscriptionService: SubscriptionService;
   deleteAllData: () => Promise<void>;
 }
 

@@ -24,7 +24,7 @@ async function startApp(dependencies: AppDependencies): Promise<StartupResult> {
     await useSettingsStore.persist.rehydrate();
     const { context, activeSessionId, entitlement } = await loadStartupState(dependencies);
     showSession(activeSessionId);
-    useEntitlementStore.setState({ entitlement, pendingAction: null });
+    useEntitlementStore.setState({ entitlement, evaluationTime: context.clock.getTime() });
     hideSnackbar();
     return { status: 'ready', context };
   } catch (error) {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { injectDatabaseFaults, type DatabaseFaults } from '../../dev/databaseFaults';
-import { createFakeBilling, type SubscriptionState } from '../../dev/fakeBilling';
+import { createFakeBilling, type StoreResponse, type SubscriptionState } from '../../dev/fakeBilling';
 import { createMemoryFileStorage, createMemorySecureStorage } from '../../dev/memoryStorage';
 import type { AppDependencies, DeviceLocale } from '../../src/platform/dependencies';
 import { registerCleanup } from './cleanup';
@@ -13,6 +13,7 @@ import { createNodeDatabaseOpener } from './nodeDatabaseOpener';
 
 export interface TestDeviceOptions {
   subscription?: SubscriptionState;
+  storeResponse?: StoreResponse;
   locale?: DeviceLocale;
 }
 
@@ -26,14 +27,18 @@ export function createTemporaryDirectory() {
 }
 
 /** A device with a fresh install: real SQLCipher in a temporary directory, and recording fakes for the rest. */
-export function createTestDependencies({ subscription = 'none', locale = US_LOCALE }: TestDeviceOptions = {}) {
+export function createTestDependencies({
+  subscription = 'none',
+  storeResponse,
+  locale = US_LOCALE,
+}: TestDeviceOptions = {}) {
   const databasePath = path.join(createTemporaryDirectory(), 'shelftally.db');
   const databaseFaults: DatabaseFaults = {};
   const clock = createFakeClock();
   const fileStorage = createMemoryFileStorage();
 
   const dependencies = {
-    billing: createFakeBilling(clock, subscription),
+    billing: createFakeBilling(clock, subscription, storeResponse),
     clock,
     databaseOpener: injectDatabaseFaults(createNodeDatabaseOpener(databasePath), databaseFaults),
     filePicker: createFakeFilePicker(),

@@ -1,16 +1,43 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
-import { refreshEntitlement } from '../../services/subscription/refreshEntitlement';
+import { getPhaseEndTime } from '../../domain/entitlement';
+import { DAY_MS } from '../../domain/time';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAppContext } from '../useAppContext';
 
+// A month in milliseconds exceeds the 32-bit delay of setTimeout.
+const MAX_DELAY_MS = DAY_MS;
+
+/** Checks the entitlement at start, on return to the foreground, and when the subscription or its grace period ends. */
 export function useEntitlementRefresh(): void {
-  const context = useAppContext();
+  const { clock, subscriptionService } = useAppContext();
+
   useEffect(() => {
-    refreshEntitlement(context).then(
-      (entitlement) => useEntitlementStore.setState({ entitlement }),
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function checkEntitlement(): void {
+      useEntitlementStore.setState({ evaluationTime: clock.getTime() });
       // The cached entitlement stays in force when the store cannot be reached.
-      () => undefined,
-    );
-  }, [context]);
+      subscriptionService.refreshEntitlement().catch(() => undefined);
+    }
+
+    const unsubscribe = useEntitlementStore.subscribe(({ entitlement, evaluationTime }) => {
+      clearTimeout(timeoutId);
+      const phaseEndTime = getPhaseEndTime(entitlement, evaluationTime);
+      if (phaseEndTime === null) return;
+      const delayMs = Math.max(phaseEndTime - clock.getTime(), 0) + 1;
+      timeoutId = setTimeout(checkEntitlement, Math.min(delayMs, MAX_DELAY_MS));
+    });
+    const appStateListener = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') checkEntitlement();
+    });
+    checkEntitlement();
+
+    return () => {
+      unsubscribe();
+      appStateListener.remove();
+      clearTimeout(timeoutId);
+    };
+  }, [clock, subscriptionService]);
 }

@@ -3,11 +3,9 @@ import { useCallback } from 'react';
 
 import { isPremiumUsable, type PremiumFeature } from '../../domain/entitlement';
 import { useEntitlementStore } from '../../store/entitlementStore';
-import { useAppContext } from '../useAppContext';
 
 export function useIsPremium(): boolean {
-  const { clock } = useAppContext();
-  return useEntitlementStore((state) => isPremiumUsable(state.entitlement, clock.getTime()));
+  return useEntitlementStore((state) => isPremiumUsable(state.entitlement, state.evaluationTime));
 }
 
 /** Returns a function that runs `action` at once for a premium user, and after a purchase for anyone else. */

@@ -23,5 +23,8 @@ export const errors: Record<ErrorCode, string> = {
   // Sharing
   sharing_unavailable: "This phone can't share files right now. Check its restrictions and try again.",
   // Subscription
+  nothing_to_restore: 'No subscription to restore. Check that you are signed in to the store account you paid with.',
+  store_refused: 'The store declined this, so nothing has changed. Check your store account and try again.',
+  store_timeout: "The store is slow to answer. If you've paid, Premium will unlock by itself. Otherwise, try again.",
   store_unavailable: "The store can't be reached. Check your connection and try again.",
 };

@@ -1,0 +1,22 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DARK_THEME, PREMIUM_GRADIENT, RADIUS, SPACING } from '../../constants/theme';
+import { ThemeContext } from '../../hooks/useTheme';
+
+interface PremiumCardProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The gradient card of premium content. It is dark in both themes, so its children get the dark theme. */
+export function PremiumCard({ children, style }: PremiumCardProps): ReactElement {
+  return (
+    <LinearGradient colors={PREMIUM_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={[styles.card, style]}>
+      <ThemeContext value={DARK_THEME}>{children}</ThemeContext>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.sm, padding: SPACING.screen, borderRadius: RADIUS.banner } });

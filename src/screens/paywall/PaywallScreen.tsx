@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActiveSubscription } from '../../components/paywall/ActiveSubscription';
+import { SubscriptionOffer } from '../../components/paywall/SubscriptionOffer';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { SPACING } from '../../constants/theme';
+import { useContinueToFeature } from '../../hooks/premium/useContinueToFeature';
+import { useSubscriptionSummary } from '../../hooks/premium/useSubscriptionSummary';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const feature = route.params?.feature;
+  const isSubscribed = useSubscriptionSummary().phase === 'active';
+  const [wasSubscribedOnOpen] = useState(isSubscribed);
+  useContinueToFeature(feature);
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <IconButton icon="x" label={t('common.close')} onPress={() => navigation.goBack()} />
+      </View>
+      {isSubscribed ? <ActiveSubscription isNew={!wasSubscribedOnOpen} /> : <SubscriptionOffer leadFeature={feature} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { alignItems: 'flex-end', paddingVertical: SPACING.sm } });
