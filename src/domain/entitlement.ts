@@ -7,7 +7,7 @@ export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
 
 export const GRACE_PERIOD_MS = 3 * DAY_MS;
 
-const PREMIUM_FILTERS: readonly ItemFilter[] = ['variance', 'matching', 'critical'];
+const PREMIUM_FILTERS: readonly ItemFilter[] = ['variance', 'matching', 'critical', 'oversized'];
 
 export interface SubscriptionStatus {
   premium: boolean;

@@ -11,6 +11,7 @@ export type ErrorCode =
   // Sessions
   | 'session_not_found'
   | 'session_archived'
+  | 'session_action_unavailable'
   // Items
   | 'item_not_found'
   // Counting

@@ -5,8 +5,8 @@ export const STANDARD_FILTERS = ['all', 'variance', 'matching', 'pending', 'crit
 
 export type StandardFilter = (typeof STANDARD_FILTERS)[number];
 
-/** `counted` is reached only from its Dashboard card. */
-export type ItemFilter = StandardFilter | 'counted';
+/** `counted` and `oversized` are reached only from the Dashboard. */
+export type ItemFilter = StandardFilter | 'counted' | 'oversized';
 
 export const FILTER_STATUSES: Record<ItemFilter, readonly CountStatus[]> = {
   all: COUNT_STATUSES,
@@ -15,6 +15,7 @@ export const FILTER_STATUSES: Record<ItemFilter, readonly CountStatus[]> = {
   matching: ['green'],
   pending: ['pending'],
   critical: ['red'],
+  oversized: ['orange'],
 };
 
 export function matchesFilter(item: ItemQuantities, filter: ItemFilter): boolean {

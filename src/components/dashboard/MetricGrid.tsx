@@ -13,7 +13,7 @@ import { MetricCard } from '../ui/MetricCard';
 import { Notice } from '../ui/Notice';
 
 interface Metric {
-  filter: ItemFilter;
+  filter: Exclude<ItemFilter, 'oversized'>;
   icon: IconName;
   tone: ToneName;
 }

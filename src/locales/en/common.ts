@@ -26,6 +26,7 @@ export const common = {
     matching: 'Matching',
     pending: 'Pending',
     critical: 'Critical',
+    oversized: 'Large variance',
   },
   itemStatus: { pending: 'Pending', counted: 'Counted', match: 'Match', critical: 'Critical' },
   varianceReasons: {

@@ -15,6 +15,7 @@ export const errors: Record<ErrorCode, string> = {
   // Sessions
   session_not_found: 'This count no longer exists. Choose another one.',
   session_archived: "This count is archived, so it can't be changed.",
+  session_action_unavailable: "That isn't possible at this stage of the count. Nothing was changed.",
   // Items
   item_not_found: 'This item is no longer in the count.',
   // Counting
