@@ -1,6 +1,7 @@
 import type { Item } from '../domain/item';
 import { getSortKey, normalizeText } from '../domain/text';
 import { getCountStatus, getSeverityRank, getVariancePercent } from '../domain/variance';
+import { getValueColumns, type ValueColumns } from './valueColumns';
 
 export const ERP_COLUMNS = [
   'erpProductId',
@@ -54,10 +55,10 @@ type TextKeys = Record<(typeof TEXT_KEY_COLUMNS)[number], string>;
 type VarianceKeys = Record<(typeof VARIANCE_KEY_COLUMNS)[number], number>;
 
 /** An item with the derived columns that queries filter and sort by. */
-export type ItemRow = Item & TextKeys & VarianceKeys;
+export type ItemRow = Item & TextKeys & VarianceKeys & ValueColumns;
 
 export function toItemRow(item: Item): ItemRow {
-  return { ...item, ...getTextKeys(item), ...getVarianceKeys(item) };
+  return { ...item, ...getTextKeys(item), ...getVarianceKeys(item), ...getValueColumns(item) };
 }
 
 function getTextKeys({ sku, name, barcode, locationName }: Item): TextKeys {

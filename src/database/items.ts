@@ -13,6 +13,7 @@ import {
   VARIANCE_KEY_SOURCES,
   type ItemRow,
 } from './itemColumns';
+import { VALUE_COLUMN_SOURCES, VALUE_COLUMNS } from './valueColumns';
 
 export async function getItem(reader: SqlReader, itemId: string): Promise<Item> {
   const item = await reader.getFirst<Item>(`SELECT ${ITEM_SELECT_LIST} FROM items WHERE id = ?`, [itemId]);
@@ -37,7 +38,7 @@ export async function getNextPosition(reader: SqlReader, sessionId: string): Pro
 }
 
 export function insertItems(transaction: Transaction, items: readonly Item[]): Promise<void> {
-  const columns = [...ITEM_COLUMNS, ...TEXT_KEY_COLUMNS, ...VARIANCE_KEY_COLUMNS];
+  const columns = [...ITEM_COLUMNS, ...TEXT_KEY_COLUMNS, ...VARIANCE_KEY_COLUMNS, ...VALUE_COLUMNS];
   return insertRows(transaction, 'items', columns, items.map(toItemRow));
 }
 
@@ -53,5 +54,6 @@ export function updateItems(
   const columns: (keyof ItemRow)[] = [...fields];
   if (fields.some((field) => TEXT_KEY_SOURCES.includes(field))) columns.push(...TEXT_KEY_COLUMNS);
   if (fields.some((field) => VARIANCE_KEY_SOURCES.includes(field))) columns.push(...VARIANCE_KEY_COLUMNS);
+  if (fields.some((field) => VALUE_COLUMN_SOURCES.includes(field))) columns.push(...VALUE_COLUMNS);
   return updateRows(transaction, 'items', columns, items.map(toItemRow));
 }

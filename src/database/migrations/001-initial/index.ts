@@ -7,12 +7,14 @@ import { LIST_INDEXES_SCHEMA } from './listIndexes';
 import { REPORTS_SCHEMA } from './reports';
 import { SESSIONS_SCHEMA } from './sessions';
 import { TOTALS_SCHEMA } from './totals';
+import { VALUES_SCHEMA } from './values';
 
 export const INITIAL_SCHEMA: string = [
   SESSIONS_SCHEMA,
   ITEMS_SCHEMA,
   LIST_INDEXES_SCHEMA,
   TOTALS_SCHEMA,
+  VALUES_SCHEMA,
   BARCODES_SCHEMA,
   IMPORT_MAPPINGS_SCHEMA,
   REPORTS_SCHEMA,

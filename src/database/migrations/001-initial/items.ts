@@ -38,7 +38,11 @@ export const ITEMS_SCHEMA = `
     locationKey TEXT NOT NULL,
     severityRank INTEGER NOT NULL,
     percentKey INTEGER NOT NULL,
-    differenceKey INTEGER NOT NULL
+    differenceKey INTEGER NOT NULL,
+    countedValueHigh INTEGER NOT NULL,
+    countedValueLow INTEGER NOT NULL,
+    valueKeyHigh INTEGER NOT NULL,
+    valueKeyLow INTEGER NOT NULL
   ) STRICT;
 
   -- sequence orders the events of an item even if the device clock is set back.
