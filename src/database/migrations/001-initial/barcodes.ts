@@ -10,4 +10,18 @@ export const BARCODES_SCHEMA = `
   ) STRICT, WITHOUT ROWID;
 
   CREATE INDEX linkedBarcodesByBarcode ON linkedBarcodes (sessionId, barcode);
+
+  -- The serialized packs that have been counted, each with the event that counted it.
+  CREATE TABLE countedSerials (
+    sessionId TEXT NOT NULL,
+    serialKey TEXT NOT NULL,
+    itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+    eventId TEXT NOT NULL,
+    PRIMARY KEY (sessionId, serialKey)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE INDEX countedSerialsByEvent ON countedSerials (itemId, eventId);
+
+  CREATE TRIGGER releaseSerialsAfterReset AFTER UPDATE OF countedQty ON items WHEN ifnull(NEW.countedQty, 0) = 0
+  BEGIN DELETE FROM countedSerials WHERE itemId = NEW.id; END;
 `;
