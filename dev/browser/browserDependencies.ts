@@ -5,6 +5,7 @@ import type { FilePicker } from '../../src/platform/filePicker/types';
 import type { ShareSheet } from '../../src/platform/shareSheet/types';
 import { createMemoryFileStorage, createMemorySecureStorage, type MemoryFileStorage } from '../memoryStorage';
 import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
+import { createBrowserCamera } from './browserCamera';
 
 const browserFilePicker: FilePicker = {
   async pickSpreadsheet() {
@@ -38,6 +39,7 @@ function createDownloadShareSheet({ filesByUri }: MemoryFileStorage): ShareSheet
 export function createBrowserDependencies(): Partial<AppDependencies> {
   const fileStorage = createMemoryFileStorage();
   return {
+    camera: createBrowserCamera(),
     databaseOpener: unencryptedDatabaseOpener,
     filePicker: browserFilePicker,
     fileStorage,

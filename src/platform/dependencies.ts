@@ -1,9 +1,11 @@
 import type { Timestamp } from '../domain/time';
 import type { Billing } from './billing/types';
+import type { Camera } from './camera/types';
 import type { DatabaseOpener } from './database/types';
 import type { FilePicker } from './filePicker/types';
 import type { FileStorage } from './fileStorage/types';
 import type { Haptics } from './haptics/types';
+import type { ScanSounds } from './scanSounds/types';
 import type { SecureStorage } from './secureStorage/types';
 import type { ShareSheet } from './shareSheet/types';
 
@@ -30,6 +32,7 @@ export interface LinkOpener {
 /** Everything that the app needs from the device. Each entry point passes its own implementations to `<App>`. */
 export interface AppDependencies {
   billing: Billing;
+  camera: Camera;
   clock: Clock;
   databaseOpener: DatabaseOpener;
   filePicker: FilePicker;
@@ -38,6 +41,7 @@ export interface AppDependencies {
   linkOpener: LinkOpener;
   locale: DeviceLocale;
   random: RandomSource;
+  scanSounds: ScanSounds;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
 }

@@ -3,17 +3,20 @@ import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 
 import { unavailableBilling } from './billing/unavailableBilling';
+import { expoCamera } from './camera/expoCamera';
 import { expoDatabaseOpener } from './database/expoDatabaseOpener';
 import type { AppDependencies } from './dependencies';
 import { expoFilePicker } from './filePicker/expoFilePicker';
 import { expoFileStorage } from './fileStorage/expoFileStorage';
 import { expoHaptics } from './haptics/expoHaptics';
+import { createExpoScanSounds } from './scanSounds/expoScanSounds';
 import { expoSecureStorage } from './secureStorage/expoSecureStorage';
 import { expoShareSheet } from './shareSheet/expoShareSheet';
 
 export function createDeviceDependencies(): AppDependencies {
   return {
     billing: unavailableBilling,
+    camera: expoCamera,
     clock: { getTime: Date.now },
     databaseOpener: expoDatabaseOpener,
     filePicker: expoFilePicker,
@@ -22,6 +25,7 @@ export function createDeviceDependencies(): AppDependencies {
     linkOpener: { openUrl: openURL, openSystemSettings: openSettings },
     locale: getLocales()[0],
     random: { generateId: randomUUID, generateBytes: getRandomBytesAsync },
+    scanSounds: createExpoScanSounds(),
     secureStorage: expoSecureStorage,
     shareSheet: expoShareSheet,
   };

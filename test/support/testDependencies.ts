@@ -8,6 +8,7 @@ import { createFakeBilling, type StoreResponse, type SubscriptionState } from '.
 import { createMemoryFileStorage, createMemorySecureStorage } from '../../dev/memoryStorage';
 import type { AppDependencies, DeviceLocale } from '../../src/platform/dependencies';
 import { registerCleanup } from './cleanup';
+import { createFakeCamera } from './fakeCamera';
 import { createFakeClock, createFakeFilePicker, createRecordingShareSheet } from './fakes';
 import { createNodeDatabaseOpener } from './nodeDatabaseOpener';
 
@@ -39,6 +40,7 @@ export function createTestDependencies({
 
   const dependencies = {
     billing: createFakeBilling(clock, subscription, storeResponse),
+    camera: createFakeCamera(),
     clock,
     databaseOpener: injectDatabaseFaults(createNodeDatabaseOpener(databasePath), databaseFaults),
     filePicker: createFakeFilePicker(),
@@ -50,6 +52,7 @@ export function createTestDependencies({
     },
     locale,
     random: { generateId: randomUUID, generateBytes: async (byteCount: number) => randomBytes(byteCount) },
+    scanSounds: { playSound: jest.fn() },
     secureStorage: createMemorySecureStorage(),
     shareSheet: createRecordingShareSheet(fileStorage),
   } satisfies AppDependencies;
