@@ -90,6 +90,9 @@ export const DARK_THEME: Theme = createTheme(
 /** Premium content has this background in both themes. */
 export const PREMIUM_GRADIENT = ['#14110D', '#352109', '#8A500F'] as const;
 
+/** Dims the camera image around the scanner's frame, so that the controls over it are legible. */
+export const CAMERA_SCRIM = 'rgba(20, 18, 16, 0.62)';
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { tile: 10, input: 12, button: 14, card: 16, banner: 20, sheet: 24, pill: 999 } as const;

@@ -1,6 +1,8 @@
-import type { LinkedBarcode } from '../domain/item';
+import type { Item, LinkedBarcode } from '../domain/item';
+import type { BarcodeLink } from '../domain/scan';
 import { insertRows } from './bulkWrites';
 import type { SqlReader, Transaction } from './database';
+import { ITEM_SELECT_LIST } from './itemColumns';
 
 /** Linking a barcode to the same item again replaces its `packQty`. */
 export function insertLinkedBarcodes(
@@ -18,4 +20,18 @@ export function listLinkedBarcodes(reader: SqlReader, itemIds: readonly string[]
      WHERE itemId IN (SELECT value FROM json_each(?)) ORDER BY itemId, barcode`,
     [JSON.stringify(itemIds)],
   );
+}
+
+export async function listSessionLinks(reader: SqlReader, sessionId: string): Promise<BarcodeLink[]> {
+  const rows = await reader.getAll<Item & Pick<LinkedBarcode, 'packQty'> & { linkedBarcode: string }>(
+    `SELECT ${ITEM_SELECT_LIST}, links.barcode AS linkedBarcode, links.packQty
+     FROM linkedBarcodes AS links JOIN items ON items.id = links.itemId
+     WHERE links.sessionId = ? ORDER BY items.nameKey, links.barcode`,
+    [sessionId],
+  );
+  return rows.map(({ linkedBarcode, packQty, ...item }) => ({ item, barcode: linkedBarcode, packQty }));
+}
+
+export async function deleteLinkedBarcode(transaction: Transaction, itemId: string, barcode: string): Promise<void> {
+  await transaction.run('DELETE FROM linkedBarcodes WHERE itemId = ? AND barcode = ?', [itemId, barcode]);
 }

@@ -14,6 +14,11 @@ export interface ScanMatch {
   packQty: Quantity;
 }
 
+/** A linked barcode with its item. */
+export interface BarcodeLink extends ScanMatch {
+  barcode: string;
+}
+
 /** The items between which the user must choose. */
 export type ScanQuestion =
   | { type: 'ambiguous'; matches: ScanMatch[] }

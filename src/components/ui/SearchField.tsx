@@ -7,7 +7,7 @@ import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'> {
   /** The placeholder and the accessibility label. */
   label: string;
   value: string;

@@ -1,3 +1,4 @@
+import type { Transaction } from '../../database/database';
 import { getItem } from '../../database/items';
 import { getAnnotation, isSameAnnotation, type ItemAnnotation } from '../../domain/annotation';
 import { AppError } from '../../domain/errors';
@@ -23,21 +24,24 @@ export interface CountRequest {
   editKind?: CountEditKind;
 }
 
+export function saveCountedQuantity(context: ServiceContext, request: CountRequest): Promise<SavedCount> {
+  return context.database.runTransaction((transaction) => applyCountRequest(transaction, context, request));
+}
+
 /** Reads the item inside the transaction, so an addition never starts from an outdated value on screen. */
-export function saveCountedQuantity(
+export async function applyCountRequest(
+  transaction: Transaction,
   context: ServiceContext,
   { itemId, operation, method, annotation, editKind }: CountRequest,
 ): Promise<SavedCount> {
-  return context.database.runTransaction(async (transaction) => {
-    const item = await getItem(transaction, itemId);
-    const newQty = getNewQuantity(item, operation);
-    const newOffsetQty = editKind === 'recount' ? 0 : item.movementOffsetQty + getRestoredOffset(operation);
-    const overrides =
-      operation.type === 'undo'
-        ? getRestoredFields(item, operation.savedCount)
-        : getAnnotation({ ...item, ...annotation, countedQty: newQty });
-    return writeCount(transaction, context, { item, newQty, newOffsetQty, method, overrides });
-  });
+  const item = await getItem(transaction, itemId);
+  const newQty = getNewQuantity(item, operation);
+  const newOffsetQty = editKind === 'recount' ? 0 : item.movementOffsetQty + getRestoredOffset(operation);
+  const overrides =
+    operation.type === 'undo'
+      ? getRestoredFields(item, operation.savedCount)
+      : getAnnotation({ ...item, ...annotation, countedQty: newQty });
+  return writeCount(transaction, context, { item, newQty, newOffsetQty, method, overrides });
 }
 
 export function getNewQuantity(item: Item, operation: CountOperation): Quantity | null {
