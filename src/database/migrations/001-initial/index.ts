@@ -1,4 +1,5 @@
 import { BARCODES_SCHEMA } from './barcodes';
+import { CONTRIBUTIONS_SCHEMA } from './contributions';
 import { ENTITLEMENT_SCHEMA } from './entitlement';
 import { ERP_SCHEMA } from './erp';
 import { IMPORT_MAPPINGS_SCHEMA } from './importMappings';
@@ -17,6 +18,7 @@ export const INITIAL_SCHEMA: string = [
   VALUES_SCHEMA,
   BARCODES_SCHEMA,
   IMPORT_MAPPINGS_SCHEMA,
+  CONTRIBUTIONS_SCHEMA,
   REPORTS_SCHEMA,
   ERP_SCHEMA,
   ENTITLEMENT_SCHEMA,
