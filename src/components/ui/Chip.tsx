@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
@@ -6,6 +6,9 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Scrolls the enclosing ChipRow so that the given content offset is at its centre. */
+const CenterChipContext = createContext<((centerX: number) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -27,12 +30,19 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const detailColor = isSelected ? 'onPrimary' : 'neutral';
+  const centerChip = use(CenterChipContext);
+  const [centerX, setCenterX] = useState(0);
+  useEffect(() => {
+    if (isSelected) centerChip?.(centerX);
+  }, [centerChip, centerX, isSelected]);
+
   return (
     <Touchable
       aria-label={detail === undefined ? label : `${label}, ${detail}`}
       aria-selected={isSelected}
       accessibilityHint={accessibilityHint}
       hitSlop={SPACING.xs}
+      onLayout={({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2)}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
@@ -49,18 +59,29 @@ export function Chip({
   );
 }
 
-/** Scrolls its chips from edge to edge of the screen. Its parent has the screen margin. */
+/** Scrolls its chips from edge to edge of the screen, and keeps the selected one in view. Its parent has the screen margin. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const centerChip = useCallback(
+    (centerX: number) => {
+      if (rowWidth > 0) scrollViewRef.current?.scrollTo({ x: Math.max(centerX - rowWidth / 2, 0) });
+    },
+    [rowWidth],
+  );
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <CenterChipContext value={centerChip}>{children}</CenterChipContext>
     </ScrollView>
   );
 }

@@ -13,16 +13,23 @@ interface HeaderProps {
   action?: ReactNode;
 }
 
+interface ScreenHeaderProps extends HeaderProps {
+  /** Shown in place of the title. */
+  children?: ReactNode;
+}
+
 /** The header of a pushed screen: a centred title between round buttons. */
-export function ScreenHeader({ title, action }: HeaderProps): ReactElement {
+export function ScreenHeader({ title, action, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <AppText role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      {children ?? (
+        <AppText role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+      )}
       <View style={styles.action}>{action}</View>
     </View>
   );
