@@ -1,16 +1,32 @@
-import { FILTER_STATUSES } from '../domain/filters';
 import type { Item } from '../domain/item';
 import type { ItemCursor, ItemListQuery, ItemOrder, ItemPage } from '../domain/itemList';
-import { normalizeText } from '../domain/text';
-import { getSeverityRank } from '../domain/variance';
-import type { SqlValue } from '../platform/database/types';
+import { getSortKey } from '../domain/text';
 import { BATCH_ROW_COUNT } from './bulkWrites';
 import type { SqlReader } from './database';
 import { ITEM_SELECT_LIST, toItemRow, type ItemRow } from './itemColumns';
+import { getListConditions, joinConditions, type SqlCondition } from './listConditions';
 
 export const PAGE_SIZE = 50;
 
-const ORDER_DEFINITIONS: Record<ItemOrder, { indexName: string; columns: (keyof ItemRow)[] }> = {
+type SortColumn = keyof Pick<
+  ItemRow,
+  | 'position'
+  | 'nameKey'
+  | 'skuKey'
+  | 'locationKey'
+  | 'severityRank'
+  | 'percentKey'
+  | 'differenceKey'
+  | 'valueKeyHigh'
+  | 'valueKeyLow'
+>;
+
+interface OrderDefinition {
+  indexName: string;
+  columns: SortColumn[];
+}
+
+const ORDER_DEFINITIONS: Record<ItemOrder, OrderDefinition> = {
   file: { indexName: 'itemsByPosition', columns: ['position'] },
   name: { indexName: 'itemsByName', columns: ['nameKey', 'position'] },
   sku: { indexName: 'itemsBySku', columns: ['skuKey', 'position'] },
@@ -19,12 +35,12 @@ const ORDER_DEFINITIONS: Record<ItemOrder, { indexName: string; columns: (keyof 
     indexName: 'itemsBySeverity',
     columns: ['severityRank', 'percentKey', 'differenceKey', 'skuKey', 'position'],
   },
+  value: { indexName: 'itemsByValue', columns: ['valueKeyHigh', 'valueKeyLow', 'severityRank', 'position'] },
 };
 
-interface SqlCondition {
-  sql: string;
-  parameters: SqlValue[];
-}
+// A search lists the items with exactly that SKU before all others. The first value of a cursor is its partition.
+const EXACT_SKU_PARTITION = 0;
+const MAIN_PARTITION = 1;
 
 /** Returns the items after `cursor`. The cost of a page does not depend on its offset in the list. */
 export async function getItemPage(
@@ -33,20 +49,14 @@ export async function getItemPage(
   cursor: ItemCursor | null = null,
   pageSize: number = PAGE_SIZE,
 ): Promise<ItemPage> {
-  const { indexName, columns } = ORDER_DEFINITIONS[query.order];
-  const conditions = getListConditions(query);
-  if (cursor) {
-    conditions.unshift({ sql: `(${columns.join(', ')}) > (${columns.map(() => '?').join(', ')})`, parameters: cursor });
-  }
+  const [partition, ...lowerBound] = cursor ?? [EXACT_SKU_PARTITION];
+  const startsInMain = partition === MAIN_PARTITION;
+  const exactItems = startsInMain ? [] : await listExactSkuItems(reader, query, lowerBound, pageSize);
+  const mainItems = await listMainItems(reader, query, startsInMain ? lowerBound : [], pageSize - exactItems.length);
 
-  const items = await reader.getAll<Item>(
-    `SELECT ${ITEM_SELECT_LIST} FROM items INDEXED BY ${indexName}
-     WHERE ${conditions.map((condition) => condition.sql).join(' AND ')}
-     ORDER BY ${columns.join(', ')} LIMIT ?`,
-    [...conditions.flatMap((condition) => condition.parameters), pageSize],
-  );
+  const items = [...exactItems, ...mainItems];
   const lastItem = items[pageSize - 1];
-  return { items, nextCursor: lastItem ? getItemCursor(lastItem, query.order) : null };
+  return { items, nextCursor: lastItem ? getItemCursor(lastItem, query) : null };
 }
 
 /** Passes every matching item to `visitBatch`, in order, and holds one batch in memory at a time. */
@@ -64,21 +74,68 @@ export async function forEachItemBatch(
   } while (cursor);
 }
 
-export function getItemCursor(item: Item, order: ItemOrder): ItemCursor {
+export function getItemCursor(item: Item, query: ItemListQuery): ItemCursor {
   const row = toItemRow(item);
-  return ORDER_DEFINITIONS[order].columns.map((column) => row[column]);
+  const partition = row.skuKey === getSearchedSkuKey(query) ? EXACT_SKU_PARTITION : MAIN_PARTITION;
+  return [partition, ...getOrderDefinition(query).columns.map((column) => row[column])];
 }
 
-function getListConditions({ sessionId, filter, locationName, searchText = '' }: ItemListQuery): SqlCondition[] {
-  // The statuses of every filter are adjacent in severity order.
-  const ranks = FILTER_STATUSES[filter].map(getSeverityRank);
-  const conditions: SqlCondition[] = [
-    { sql: 'sessionId = ?', parameters: [sessionId] },
-    { sql: 'severityRank BETWEEN ? AND ?', parameters: [Math.min(...ranks), Math.max(...ranks)] },
-  ];
-  if (locationName !== undefined) conditions.push({ sql: 'locationName IS ?', parameters: [locationName] });
-  for (const word of normalizeText(searchText).match(/\S+/g) ?? []) {
-    conditions.push({ sql: 'instr(searchText, ?) > 0', parameters: [word] });
-  }
-  return conditions;
+function getSearchedSkuKey({ searchText = '' }: ItemListQuery): string | null {
+  return getSortKey(searchText.trim()) || null;
+}
+
+function getOrderDefinition({ order, locationName }: ItemListQuery): OrderDefinition {
+  // The items of one location are a contiguous range of itemsByLocation, in file order.
+  const isLocationRange = locationName !== undefined && (order === 'file' || order === 'location');
+  return isLocationRange ? { indexName: 'itemsByLocation', columns: ['position'] } : ORDER_DEFINITIONS[order];
+}
+
+async function listExactSkuItems(
+  reader: SqlReader,
+  query: ItemListQuery,
+  lowerBound: ItemCursor,
+  limit: number,
+): Promise<Item[]> {
+  const skuKey = getSearchedSkuKey(query);
+  if (skuKey === null) return [];
+  const conditions = [...getListConditions({ ...query, searchText: '' }), { sql: 'skuKey = ?', parameters: [skuKey] }];
+  const { columns } = getOrderDefinition(query);
+  return scanIndex(reader, { indexName: 'itemsBySku', columns, conditions, lowerBound, limit });
+}
+
+function listMainItems(
+  reader: SqlReader,
+  query: ItemListQuery,
+  lowerBound: ItemCursor,
+  limit: number,
+): Promise<Item[]> {
+  const skuKey = getSearchedSkuKey(query);
+  const conditions = getListConditions(query);
+  if (skuKey !== null) conditions.push({ sql: 'skuKey <> ?', parameters: [skuKey] });
+  const order = getOrderDefinition(query);
+  const indexName = query.isRecountOnly ? 'itemsToRecount' : order.indexName;
+  return scanIndex(reader, { indexName, columns: order.columns, conditions, lowerBound, limit });
+}
+
+interface IndexScan extends OrderDefinition {
+  conditions: SqlCondition[];
+  /** Exclusive values of `columns`. Empty for a scan from the start. */
+  lowerBound: ItemCursor;
+  limit: number;
+}
+
+function scanIndex(
+  reader: SqlReader,
+  { indexName, columns, conditions, lowerBound, limit }: IndexScan,
+): Promise<Item[]> {
+  const columnList = columns.join(', ');
+  const boundCondition = { sql: `(${columnList}) > (${columns.map(() => '?').join(', ')})`, parameters: lowerBound };
+  const { sql, parameters } = joinConditions(
+    lowerBound.length > 0 ? [boundCondition, ...conditions] : conditions,
+    'AND',
+  );
+  return reader.getAll(
+    `SELECT ${ITEM_SELECT_LIST} FROM items INDEXED BY ${indexName} WHERE ${sql} ORDER BY ${columnList} LIMIT ?`,
+    [...parameters, limit],
+  );
 }

@@ -14,6 +14,7 @@ import {
   type ItemRow,
 } from './itemColumns';
 import { VALUE_COLUMN_SOURCES, VALUE_COLUMNS } from './valueColumns';
+import { insertVocabulary } from './vocabulary';
 
 export async function getItem(reader: SqlReader, itemId: string): Promise<Item> {
   const item = await reader.getFirst<Item>(`SELECT ${ITEM_SELECT_LIST} FROM items WHERE id = ?`, [itemId]);
@@ -37,16 +38,17 @@ export async function getNextPosition(reader: SqlReader, sessionId: string): Pro
   return lastRow ? lastRow.position + 1 : 0;
 }
 
-export function insertItems(transaction: Transaction, items: readonly Item[]): Promise<void> {
+export async function insertItems(transaction: Transaction, items: readonly Item[]): Promise<void> {
   const columns = [...ITEM_COLUMNS, ...TEXT_KEY_COLUMNS, ...VARIANCE_KEY_COLUMNS, ...VALUE_COLUMNS];
-  return insertRows(transaction, 'items', columns, items.map(toItemRow));
+  await insertRows(transaction, 'items', columns, items.map(toItemRow));
+  await insertVocabulary(transaction, items);
 }
 
 /**
  * Writes `fields` of each item, with the keys that derive from those fields.
  * The keys also depend on fields that are not written, so `items` must have been read in this transaction.
  */
-export function updateItems(
+export async function updateItems(
   transaction: Transaction,
   items: readonly Item[],
   fields: readonly (keyof Item)[],
@@ -55,5 +57,10 @@ export function updateItems(
   if (fields.some((field) => TEXT_KEY_SOURCES.includes(field))) columns.push(...TEXT_KEY_COLUMNS);
   if (fields.some((field) => VARIANCE_KEY_SOURCES.includes(field))) columns.push(...VARIANCE_KEY_COLUMNS);
   if (fields.some((field) => VALUE_COLUMN_SOURCES.includes(field))) columns.push(...VALUE_COLUMNS);
-  return updateRows(transaction, 'items', columns, items.map(toItemRow));
+  await updateRows(transaction, 'items', columns, items.map(toItemRow));
+  if (fields.includes('name')) await insertVocabulary(transaction, items);
+}
+
+export async function deleteItem(transaction: Transaction, itemId: string): Promise<void> {
+  await transaction.run('DELETE FROM items WHERE id = ?', [itemId]);
 }

@@ -14,6 +14,7 @@ export type ErrorCode =
   | 'session_action_unavailable'
   // Items
   | 'item_not_found'
+  | 'item_not_editable'
   // Counting
   | 'quantity_out_of_range'
   | 'undo_outdated'

@@ -1,20 +1,51 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { getItemCursor } from '../../database/itemPages';
 import type { Item } from '../../domain/item';
-import type { ItemPage } from '../../domain/itemList';
+import { compareCursors, matchesListFilters, type ItemListQuery, type ItemPage } from '../../domain/itemList';
 import { getItemKey, ITEM_LISTS_KEY, SUMMARIES_KEY } from '../queryKeys';
 
-/** Shows a saved item on every screen without reading the loaded list pages again. */
+/**
+ * Shows a saved count, note or recount mark on every screen without reading the loaded list pages again.
+ * A change to the item's text or location needs `useReloadSessions` instead.
+ */
 export function updateCachedItem(queryClient: QueryClient, savedItem: Item): void {
   queryClient.setQueryData(getItemKey(savedItem.id), savedItem);
-  queryClient.setQueriesData<InfiniteData<ItemPage>>(
-    { queryKey: ITEM_LISTS_KEY },
-    (data) => data && { ...data, pages: data.pages.map((page) => replaceItem(page, savedItem)) },
-  );
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ITEM_LISTS_KEY })) {
+    updateCachedList(queryClient, queryKey, savedItem);
+  }
   void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
 }
 
-function replaceItem(page: ItemPage, savedItem: Item): ItemPage {
-  if (!page.items.some((item) => item.id === savedItem.id)) return page;
-  return { ...page, items: page.items.map((item) => (item.id === savedItem.id ? savedItem : item)) };
+function updateCachedList(queryClient: QueryClient, queryKey: QueryKey, savedItem: Item): void {
+  // getItemListKey builds every key that has this prefix.
+  const query = queryKey[ITEM_LISTS_KEY.length] as ItemListQuery;
+  const state = queryClient.getQueryState<InfiniteData<ItemPage>>(queryKey);
+  // setQueryData would mark an invalidated list as fresh, and a running fetch would overwrite its result.
+  const data = state?.fetchStatus === 'idle' && !state.isInvalidated ? state.data : undefined;
+  const pages = data && getUpdatedPages(data.pages, query, savedItem);
+
+  if (pages) queryClient.setQueryData(queryKey, { ...data, pages });
+  else void queryClient.invalidateQueries({ queryKey, exact: true });
+}
+
+/** Returns `null` when only the database can tell whether `savedItem` belongs in the loaded pages. */
+function getUpdatedPages(pages: ItemPage[], query: ItemListQuery, savedItem: Item): ItemPage[] | null {
+  const cursor = getItemCursor(savedItem, query);
+  const sourcePage = pages.find((page) => page.items.some((item) => item.id === savedItem.id));
+  // An item that sorts after the loaded pages has no target page, and arrives with a later one.
+  const targetPage = matchesListFilters(savedItem, query)
+    ? pages.find(({ nextCursor }) => nextCursor === null || compareCursors(cursor, nextCursor) <= 0)
+    : undefined;
+  if (query.searchText && targetPage && !sourcePage) return null;
+
+  return pages.map((page) => {
+    if (page !== sourcePage && page !== targetPage) return page;
+    const items = page.items.filter((item) => item.id !== savedItem.id);
+    if (page === targetPage) {
+      const successorIndex = items.findIndex((item) => compareCursors(getItemCursor(item, query), cursor) > 0);
+      items.splice(successorIndex === -1 ? items.length : successorIndex, 0, savedItem);
+    }
+    return { ...page, items };
+  });
 }

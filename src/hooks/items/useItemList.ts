@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 import { getItemPage } from '../../database/itemPages';
 import type { Item } from '../../domain/item';
@@ -11,7 +16,7 @@ function flattenPages(data: InfiniteData<ItemPage>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-/** The data holds the items of all pages loaded so far. */
+/** The data holds the items of all pages loaded so far. While a changed `query` loads, it holds the previous items. */
 export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]> {
   const { database } = useAppContext();
   return useInfiniteQuery({
@@ -20,6 +25,9 @@ export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages,
+    placeholderData: keepPreviousData,
+    // Structural sharing compares by index, so it would copy, and re-render, every row after one that moved.
+    structuralSharing: false,
     enabled: useIsFocused(),
   });
 }

@@ -18,6 +18,7 @@ export const errors: Record<ErrorCode, string> = {
   session_action_unavailable: "That isn't possible at this stage of the count. Nothing was changed.",
   // Items
   item_not_found: 'This item is no longer in the count.',
+  item_not_editable: 'Only items added by hand can be changed here. Import your list again to update this one.',
   // Counting
   quantity_out_of_range: 'A count must be zero or more and below ten million, so this was not saved.',
   undo_outdated: "This item has been counted again since, so that change can't be undone.",
