@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 import type { AppDependencies } from '../src/platform/dependencies';
 import { createDeviceDependencies } from '../src/platform/deviceDependencies';
 import { createBrowserDependencies } from './browser/browserDependencies';
+import { EXAMPLE_SUPPORT_EMAILS } from './exampleSupportEmails';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeDiagnostics } from './fakeDiagnostics';
 import type { LaunchOptions } from './launchOptions';
 import { unencryptedDatabaseOpener } from './unencryptedDatabaseOpener';
 
@@ -27,5 +29,7 @@ export function createDevDependencies(launchOptions: LaunchOptions): DevDependen
       launchOptions.subscription ?? 'none',
       launchOptions.storeResponse,
     ),
+    buildConfig: { ...deviceDependencies.buildConfig, ...EXAMPLE_SUPPORT_EMAILS },
+    diagnostics: createFakeDiagnostics(launchOptions.crashingScreenName),
   };
 }

@@ -11,6 +11,8 @@ export interface LaunchOptions extends DatabaseFaults {
   storeResponse?: StoreResponse;
   /** Loaded only into a database that has no session. The last one becomes the active session. */
   sessions?: (SampleName | SessionSeed)[];
+  /** The route that throws when it opens. */
+  crashingScreenName?: string;
   hideControls?: boolean;
 }
 

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppStartup } from './AppStartup';
 import { ThemeProvider } from './components/ui/ThemeProvider';
 import { createFormatters } from './domain/formatters';
+import { useNativeColorScheme } from './hooks/settings/useNativeColorScheme';
 import { FormattersContext } from './hooks/useFormatters';
 import { createI18n } from './locales/i18n';
 import type { AppDependencies } from './platform/dependencies';
@@ -15,6 +16,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
   const { languageTag } = dependencies.locale;
   const i18n = useMemo(() => createI18n(languageTag), [languageTag]);
   const formatters = useMemo(() => createFormatters(languageTag), [languageTag]);
+  useNativeColorScheme(dependencies.appearance);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { FONT_SOURCES } from './constants/fonts';
 import { createQueryClient } from './hooks/queryClient';
@@ -9,6 +10,7 @@ import { RunningAppContext, type RunningApp } from './hooks/useAppContext';
 import { useStartup } from './hooks/useStartup';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import type { AppDependencies } from './platform/dependencies';
+import { CrashScreen } from './screens/startup/CrashScreen';
 import { RecoveryScreen } from './screens/startup/RecoveryScreen';
 import type { AppContext } from './services/context';
 import { createSubscriptionService } from './services/subscription/subscriptionService';
@@ -50,7 +52,9 @@ function StartedApp({ context, deleteAllData }: StartedAppProps): ReactElement {
   return (
     <RunningAppContext value={runningApp}>
       <QueryClientProvider client={queryClient}>
-        <NavigationRoot />
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => context.diagnostics.captureError(error)}>
+          <NavigationRoot />
+        </ErrorBoundary>
       </QueryClientProvider>
     </RunningAppContext>
   );

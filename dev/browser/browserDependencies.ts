@@ -1,11 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { AppDependencies } from '../../src/platform/dependencies';
+import type { AppDependencies, NativeAppearance } from '../../src/platform/dependencies';
 import type { FilePicker } from '../../src/platform/filePicker/types';
 import type { ShareSheet } from '../../src/platform/shareSheet/types';
 import { createMemoryFileStorage, createMemorySecureStorage, type MemoryFileStorage } from '../memoryStorage';
 import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
 import { createBrowserCamera } from './browserCamera';
+
+const browserAppearance: NativeAppearance = {
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+  },
+};
 
 const browserFilePicker: FilePicker = {
   async pickSpreadsheet() {
@@ -39,6 +45,7 @@ function createDownloadShareSheet({ filesByUri }: MemoryFileStorage): ShareSheet
 export function createBrowserDependencies(): Partial<AppDependencies> {
   const fileStorage = createMemoryFileStorage();
   return {
+    appearance: browserAppearance,
     camera: createBrowserCamera(),
     databaseOpener: unencryptedDatabaseOpener,
     filePicker: browserFilePicker,

@@ -7,6 +7,7 @@ export type ErrorCode =
   | 'database_key_missing'
   | 'database_unreadable'
   | 'database_too_new'
+  | 'deletion_incomplete'
   | 'encryption_unavailable'
   // Sessions
   | 'session_not_found'

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationOptions, type UseMutationResult } from '@t
 import { useEffect, useRef, useState } from 'react';
 
 import type { ProgressOptions } from '../domain/progress';
+import { useAppContext } from './useAppContext';
 
 interface CancellableMutationOptions<Result, Variables> extends Omit<
   UseMutationOptions<Result, Error, Variables>,
@@ -21,6 +22,7 @@ export function useCancellableMutation<Result, Variables = void>({
   mutationFn,
   ...mutationOptions
 }: CancellableMutationOptions<Result, Variables>): CancellableMutation<Result, Variables> {
+  const { diagnostics } = useAppContext();
   const controllerRef = useRef<AbortController | null>(null);
   const [progressFraction, setProgressFraction] = useState<number | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -30,7 +32,8 @@ export function useCancellableMutation<Result, Variables = void>({
     mutationFn: (variables) => {
       controllerRef.current = new AbortController();
       setProgressFraction(null);
-      return mutationFn(variables, { signal: controllerRef.current.signal, onProgress: setProgressFraction });
+      const progressOptions = { signal: controllerRef.current.signal, onProgress: setProgressFraction };
+      return diagnostics.measureDuration('long_operation', () => mutationFn(variables, progressOptions));
     },
   });
   return { ...mutation, progressFraction, cancel: () => controllerRef.current?.abort() };

@@ -28,6 +28,7 @@ async function startApp(dependencies: AppDependencies): Promise<StartupResult> {
     hideSnackbar();
     return { status: 'ready', context };
   } catch (error) {
+    dependencies.diagnostics.captureError(error);
     return { status: 'failed', error };
   }
 }
@@ -42,7 +43,7 @@ export function useStartup(dependencies: AppDependencies): Startup {
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
-    const pendingResult = startApp(dependencies);
+    const pendingResult = dependencies.diagnostics.measureDuration('app_start', () => startApp(dependencies));
     void pendingResult.then(setResult);
     return () => void pendingResult.then(closeDatabase);
   }, [dependencies, restartCount]);

@@ -1,10 +1,16 @@
-import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { Snackbar } from '../components/ui/Snackbar';
 import type { Theme } from '../constants/theme';
 import { useEntitlementRefresh } from '../hooks/premium/useEntitlementRefresh';
+import { useAppContext } from '../hooks/useAppContext';
 import { useTheme } from '../hooks/useTheme';
 import { RootNavigator } from './RootNavigator';
 
@@ -13,11 +19,24 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 }
 
 export function NavigationRoot(): ReactElement {
+  const { diagnostics } = useAppContext();
+  const navigationRef = useNavigationContainerRef();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   useEntitlementRefresh();
+
+  function reportScreenName(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route) diagnostics.setScreenName(route.name);
+  }
+
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={reportScreenName}
+      onStateChange={reportScreenName}
+    >
       {/* Sheets and dialogs render in this host, where they can use queries and navigation. */}
       <Portal.Host>
         <RootNavigator />

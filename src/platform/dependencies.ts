@@ -1,7 +1,9 @@
 import type { Timestamp } from '../domain/time';
 import type { Billing } from './billing/types';
+import type { BuildConfig } from './buildConfig/types';
 import type { Camera } from './camera/types';
 import type { DatabaseOpener } from './database/types';
+import type { Diagnostics } from './diagnostics/types';
 import type { FilePicker } from './filePicker/types';
 import type { FileStorage } from './fileStorage/types';
 import type { Haptics } from './haptics/types';
@@ -29,12 +31,20 @@ export interface LinkOpener {
   openSystemSettings: () => Promise<void>;
 }
 
+export interface NativeAppearance {
+  /** `unspecified` follows the system. */
+  setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
+}
+
 /** Everything that the app needs from the device. Each entry point passes its own implementations to `<App>`. */
 export interface AppDependencies {
+  appearance: NativeAppearance;
   billing: Billing;
+  buildConfig: BuildConfig;
   camera: Camera;
   clock: Clock;
   databaseOpener: DatabaseOpener;
+  diagnostics: Diagnostics;
   filePicker: FilePicker;
   fileStorage: FileStorage;
   haptics: Haptics;

@@ -1,11 +1,14 @@
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import { unavailableBilling } from './billing/unavailableBilling';
+import { readBuildConfig } from './buildConfig/readBuildConfig';
 import { expoCamera } from './camera/expoCamera';
 import { expoDatabaseOpener } from './database/expoDatabaseOpener';
 import type { AppDependencies } from './dependencies';
+import { startDiagnostics } from './diagnostics/sentryDiagnostics';
 import { expoFilePicker } from './filePicker/expoFilePicker';
 import { expoFileStorage } from './fileStorage/expoFileStorage';
 import { expoHaptics } from './haptics/expoHaptics';
@@ -14,11 +17,15 @@ import { expoSecureStorage } from './secureStorage/expoSecureStorage';
 import { expoShareSheet } from './shareSheet/expoShareSheet';
 
 export function createDeviceDependencies(): AppDependencies {
+  const buildConfig = readBuildConfig();
   return {
+    appearance: Appearance,
     billing: unavailableBilling,
+    buildConfig,
     camera: expoCamera,
     clock: { getTime: Date.now },
     databaseOpener: expoDatabaseOpener,
+    diagnostics: startDiagnostics(buildConfig),
     filePicker: expoFilePicker,
     fileStorage: expoFileStorage,
     haptics: expoHaptics,

@@ -4,9 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { injectDatabaseFaults, type DatabaseFaults } from '../../dev/databaseFaults';
+import { EXAMPLE_SUPPORT_EMAILS } from '../../dev/exampleSupportEmails';
 import { createFakeBilling, type StoreResponse, type SubscriptionState } from '../../dev/fakeBilling';
 import { createMemoryFileStorage, createMemorySecureStorage } from '../../dev/memoryStorage';
+import type { BuildConfig } from '../../src/platform/buildConfig/types';
 import type { AppDependencies, DeviceLocale } from '../../src/platform/dependencies';
+import { disabledDiagnostics } from '../../src/platform/diagnostics/disabledDiagnostics';
 import { registerCleanup } from './cleanup';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeClock, createFakeFilePicker, createRecordingShareSheet } from './fakes';
@@ -15,6 +18,7 @@ import { createNodeDatabaseOpener } from './nodeDatabaseOpener';
 export interface TestDeviceOptions {
   subscription?: SubscriptionState;
   storeResponse?: StoreResponse;
+  buildConfig?: Partial<BuildConfig>;
   locale?: DeviceLocale;
 }
 
@@ -31,6 +35,7 @@ export function createTemporaryDirectory() {
 export function createTestDependencies({
   subscription = 'none',
   storeResponse,
+  buildConfig,
   locale = US_LOCALE,
 }: TestDeviceOptions = {}) {
   const databasePath = path.join(createTemporaryDirectory(), 'shelftally.db');
@@ -39,10 +44,13 @@ export function createTestDependencies({
   const fileStorage = createMemoryFileStorage();
 
   const dependencies = {
+    appearance: { setColorScheme: jest.fn() },
     billing: createFakeBilling(clock, subscription, storeResponse),
+    buildConfig: { appVersion: '1.2.3', sentryDsn: null, ...EXAMPLE_SUPPORT_EMAILS, ...buildConfig },
     camera: createFakeCamera(),
     clock,
     databaseOpener: injectDatabaseFaults(createNodeDatabaseOpener(databasePath), databaseFaults),
+    diagnostics: { ...disabledDiagnostics, captureError: jest.fn(), setScreenName: jest.fn() },
     filePicker: createFakeFilePicker(),
     fileStorage,
     haptics: { playHaptic: jest.fn() },

@@ -11,6 +11,7 @@ export const errors: Record<ErrorCode, string> = {
     "The key that unlocks your counts isn't on this phone. This can happen after restoring from a backup. Unlock the phone and retry.",
   database_unreadable: "Your saved counts can't be unlocked or read. Restart the phone and retry.",
   database_too_new: 'Your counts were saved by a newer version of ShelfTally. Update the app to open them.',
+  deletion_incomplete: "Some of your data couldn't be deleted. Choose Start again to finish deleting it.",
   encryption_unavailable: "This copy of ShelfTally can't encrypt your counts. Update the app and retry.",
   // Sessions
   session_not_found: 'This count no longer exists. Choose another one.',

@@ -7,6 +7,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { StateCard } from '../../components/ui/StateCard';
+import { getErrorCode } from '../../domain/errors';
 import { getErrorMessage } from '../../locales/errorMessage';
 
 interface RecoveryScreenProps {
@@ -24,7 +25,9 @@ export function RecoveryScreen({ error, onRetry, onDeleteAllData }: RecoveryScre
       <TabHeader title={t('common.appName')} />
       <ScreenScrollView>
         <StateCard icon="database" tone="red" title={t('startup.title')} message={getErrorMessage(t, error)} />
-        <Notice icon="shield" tone="green" text={t('startup.nothingDeleted')} />
+        {getErrorCode(error) !== 'deletion_incomplete' && (
+          <Notice icon="shield" tone="green" text={t('startup.nothingDeleted')} />
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('common.retry')} onPress={onRetry} />

@@ -1,3 +1,4 @@
+import { AppError } from '../../domain/errors';
 import type { AppDependencies } from '../../platform/dependencies';
 import { SECRET_NAMES } from '../../platform/secureStorage/types';
 
@@ -10,7 +11,11 @@ export async function deleteStoredData({
   fileStorage,
   secureStorage,
 }: Pick<AppDependencies, 'databaseOpener' | 'fileStorage' | 'secureStorage'>): Promise<void> {
-  await fileStorage.deleteDirectory('');
-  await databaseOpener.deleteDatabaseFiles();
-  for (const name of SECRET_NAMES) await secureStorage.deleteSecret(name);
+  try {
+    await fileStorage.deleteDirectory('');
+    await databaseOpener.deleteDatabaseFiles();
+    for (const name of SECRET_NAMES) await secureStorage.deleteSecret(name);
+  } catch (error) {
+    throw new AppError('deletion_incomplete', 'deleteStoredData failed, and stored data may remain', { cause: error });
+  }
 }
