@@ -19,6 +19,26 @@ export type ErrorCode =
   // Counting
   | 'quantity_out_of_range'
   | 'undo_outdated'
+  // ERP
+  | 'server_unreachable'
+  | 'server_timeout'
+  | 'erp_unavailable'
+  | 'erp_not_odoo'
+  | 'erp_redirected'
+  | 'erp_version_unsupported'
+  | 'erp_database_unknown'
+  | 'erp_key_rejected'
+  | 'erp_login_mismatch'
+  | 'erp_rights_missing'
+  | 'erp_inventory_missing'
+  | 'erp_refused'
+  | 'erp_not_connected'
+  | 'erp_other_server'
+  | 'erp_locations_missing'
+  | 'erp_no_products'
+  | 'erp_too_many_items'
+  | 'erp_too_many_stocked_items'
+  | 'erp_conflict_outdated'
   // Sharing
   | 'sharing_unavailable'
   // Subscription

@@ -8,7 +8,14 @@ export const SYNC_MODES = ['draft', 'apply'] as const;
 
 export type SyncMode = (typeof SYNC_MODES)[number];
 
+/** Stock whose total cannot be attributed to one row in the ERP, so its count is never written. */
+export const UPLOAD_RESTRICTIONS = ['tracked', 'several_packages'] as const;
+
+export type UploadRestriction = (typeof UPLOAD_RESTRICTIONS)[number];
+
 export const SYNC_FAILURE_REASONS = [
+  ...UPLOAD_RESTRICTIONS,
+  'duplicate_rows',
   'stock_moved',
   'refused',
   'negative_target',
@@ -18,11 +25,6 @@ export const SYNC_FAILURE_REASONS = [
 ] as const;
 
 export type SyncFailureReason = (typeof SYNC_FAILURE_REASONS)[number];
-
-/** Stock whose total cannot be attributed to one row in the ERP, so its count is never written. */
-export const UPLOAD_RESTRICTIONS = ['tracked', 'several_packages'] as const;
-
-export type UploadRestriction = (typeof UPLOAD_RESTRICTIONS)[number];
 
 /** A `correction` fixes the figure of the original count. A `recount` describes the shelf as it is now. */
 export type CountEditKind = 'correction' | 'recount';

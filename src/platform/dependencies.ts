@@ -7,6 +7,7 @@ import type { Diagnostics } from './diagnostics/types';
 import type { FilePicker } from './filePicker/types';
 import type { FileStorage } from './fileStorage/types';
 import type { Haptics } from './haptics/types';
+import type { HttpClient } from './http/types';
 import type { ScanSounds } from './scanSounds/types';
 import type { SecureStorage } from './secureStorage/types';
 import type { ShareSheet } from './shareSheet/types';
@@ -48,6 +49,7 @@ export interface AppDependencies {
   filePicker: FilePicker;
   fileStorage: FileStorage;
   haptics: Haptics;
+  httpClient: HttpClient;
   linkOpener: LinkOpener;
   locale: DeviceLocale;
   random: RandomSource;

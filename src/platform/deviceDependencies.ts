@@ -12,6 +12,7 @@ import { startDiagnostics } from './diagnostics/sentryDiagnostics';
 import { expoFilePicker } from './filePicker/expoFilePicker';
 import { expoFileStorage } from './fileStorage/expoFileStorage';
 import { expoHaptics } from './haptics/expoHaptics';
+import { expoHttpClient } from './http/expoHttpClient';
 import { createExpoScanSounds } from './scanSounds/expoScanSounds';
 import { expoSecureStorage } from './secureStorage/expoSecureStorage';
 import { expoShareSheet } from './shareSheet/expoShareSheet';
@@ -29,6 +30,7 @@ export function createDeviceDependencies(): AppDependencies {
     filePicker: expoFilePicker,
     fileStorage: expoFileStorage,
     haptics: expoHaptics,
+    httpClient: expoHttpClient,
     linkOpener: { openUrl: openURL, openSystemSettings: openSettings },
     locale: getLocales()[0],
     random: { generateId: randomUUID, generateBytes: getRandomBytesAsync },

@@ -8,6 +8,7 @@ import { EXAMPLE_SUPPORT_EMAILS } from '../../dev/exampleSupportEmails';
 import { createFakeBilling, type StoreResponse, type SubscriptionState } from '../../dev/fakeBilling';
 import { createMemoryFileStorage, createMemorySecureStorage } from '../../dev/memoryStorage';
 import type { BuildConfig } from '../../src/platform/buildConfig/types';
+import { AppError } from '../../src/domain/errors';
 import type { AppDependencies, DeviceLocale } from '../../src/platform/dependencies';
 import { disabledDiagnostics } from '../../src/platform/diagnostics/disabledDiagnostics';
 import { registerCleanup } from './cleanup';
@@ -54,6 +55,7 @@ export function createTestDependencies({
     filePicker: createFakeFilePicker(),
     fileStorage,
     haptics: { playHaptic: jest.fn() },
+    httpClient: { sendRequest: () => Promise.reject(new AppError('server_unreachable', 'The test device is offline')) },
     linkOpener: {
       openUrl: jest.fn().mockResolvedValue(true),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),

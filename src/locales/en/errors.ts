@@ -23,6 +23,30 @@ export const errors: Record<ErrorCode, string> = {
   // Counting
   quantity_out_of_range: 'A count must be zero or more and below ten million, so this was not saved.',
   undo_outdated: "This item has been counted again since, so that change can't be undone.",
+  // ERP
+  server_unreachable: "The server can't be reached. Check your internet connection and the server address.",
+  server_timeout: "The server didn't answer within 30 seconds. Check your connection and try again.",
+  erp_unavailable: 'Odoo is busy or restarting. Wait a minute and try again.',
+  erp_not_odoo: "The answer didn't come from Odoo. Check the server address, or sign in to your Wi-Fi first.",
+  erp_redirected: 'This address forwards to another one. Open Odoo in your browser and enter the address shown there.',
+  erp_version_unsupported: "This Odoo version isn't supported. ShelfTally works with Odoo 15 to 20.",
+  erp_database_unknown: 'This server has no database with that name. Check its spelling.',
+  erp_key_rejected: "Odoo didn't accept the login or API key. The key may have expired, so create a new one.",
+  erp_login_mismatch: 'This API key belongs to another Odoo user. Check the login.',
+  erp_rights_missing:
+    "This Odoo user needs the Inventory “User” right and access to the warehouse's company. Ask your Odoo administrator.",
+  erp_inventory_missing:
+    "The Inventory app isn't installed in this database. Install it in Odoo, or check the database name.",
+  erp_refused: 'Odoo refused the request: {{serverMessage}}',
+  erp_not_connected: 'This phone has no API key for this server. Enter your Odoo details to continue.',
+  erp_other_server: 'This count belongs to database “{{database}}” on {{host}}. Connect to it to sync.',
+  erp_locations_missing: 'These locations were archived or removed in Odoo. Choose others for a new count.',
+  erp_no_products: 'Odoo has no products to count there. Check that your products track inventory.',
+  erp_too_many_items:
+    'Every product at every location makes {{itemCount, number}} items, and a count holds up to {{maxItemCount, number}}.',
+  erp_too_many_stocked_items:
+    'Even the products with stock make {{itemCount, number}} items, and a count holds up to {{maxItemCount, number}}. Start a count with fewer locations.',
+  erp_conflict_outdated: 'This item has changed since the upload. Upload it again.',
   // Sharing
   sharing_unavailable: "This phone can't share files right now. Check its restrictions and try again.",
   // Subscription

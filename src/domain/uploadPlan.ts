@@ -1,0 +1,75 @@
+import {
+  getUploadRestriction,
+  listAttributableQuants,
+  roundQuantity,
+  sumQuants,
+  type Quant,
+  type StockReference,
+} from './erpStock';
+import type { Item } from './item';
+import type { Quantity } from './quantity';
+import type { SyncFailureReason, UploadRestriction } from './syncState';
+
+/** An item that was imported from the ERP. */
+export type ErpItem = Item & StockReference & { baselineQty: Quantity };
+
+export type CountedErpItem = ErpItem & { countedQty: Quantity };
+
+export type ConflictItem = CountedErpItem & { conflictQty: Quantity };
+
+export type ConflictResolution = 'keep_count' | 'keep_difference' | 'recount';
+
+export type ExclusionReason = UploadRestriction | 'not_in_erp';
+
+export interface UploadPlan {
+  item: CountedErpItem;
+  /** The row that receives the count, or `null` if the ERP has none yet. */
+  quant: Quant | null;
+  targetQty: Quantity;
+  currentQty: Quantity;
+  hasStockMoved: boolean;
+}
+
+export function isErpItem(item: Item): item is ErpItem {
+  return item.erpProductId !== null && item.erpLocationId !== null && item.baselineQty !== null;
+}
+
+export function isCountedErpItem(item: Item): item is CountedErpItem {
+  return isErpItem(item) && item.countedQty !== null;
+}
+
+export function isConflictItem(item: Item): item is ConflictItem {
+  return isCountedErpItem(item) && item.syncFailureReason === 'stock_moved' && item.conflictQty !== null;
+}
+
+/** Returns why an item of an ERP session is never uploaded, or `null` if it can be. */
+export function getExclusionReason(item: Item): ExclusionReason | null {
+  return isErpItem(item) ? item.uploadRestriction : 'not_in_erp';
+}
+
+export function getTargetQuantity(item: CountedErpItem, decimalCount: number): Quantity {
+  return roundQuantity(item.countedQty + item.movementOffsetQty, decimalCount);
+}
+
+/** Returns the `movementOffsetQty` that keeps the counted difference on top of the ERP's current quantity. */
+export function getOffsetKeepingDifference(item: ConflictItem): Quantity {
+  return item.movementOffsetQty + item.conflictQty - item.baselineQty;
+}
+
+/** Compares an item with the ERP's current rows. Returns the reason instead of a plan if no write can be correct. */
+export function planUpload(
+  item: CountedErpItem,
+  { isTracked, quants }: { isTracked: boolean; quants: readonly Quant[] },
+  decimalCount: number,
+): UploadPlan | SyncFailureReason {
+  const restriction = getUploadRestriction(isTracked, quants);
+  if (restriction) return restriction;
+  const [quant = null, ...otherQuants] = listAttributableQuants(quants);
+  if (otherQuants.length > 0) return 'duplicate_rows';
+  const targetQty = getTargetQuantity(item, decimalCount);
+  if (targetQty < 0) return 'negative_target';
+
+  const currentQty = roundQuantity(sumQuants(quants), decimalCount);
+  const hasStockMoved = currentQty !== roundQuantity(item.baselineQty, decimalCount) && currentQty !== targetQty;
+  return { item, quant, targetQty, currentQty, hasStockMoved };
+}
