@@ -53,6 +53,11 @@ export function updateSession(transaction: Transaction, session: CountSession): 
   return updateRows(transaction, 'sessions', MUTABLE_COLUMNS, [toSessionRow(session)]);
 }
 
+/** The foreign keys cascade to the session's items and to everything that belongs to them. */
+export async function deleteSession(transaction: Transaction, sessionId: string): Promise<void> {
+  await transaction.run('DELETE FROM sessions WHERE id = ?', [sessionId]);
+}
+
 /** Returns the session that was selected last. If it was deleted, returns the most recently changed open session. */
 export async function findActiveSessionId(reader: SqlReader): Promise<string | null> {
   const row = await reader.getFirst<{ sessionId: string | null }>(

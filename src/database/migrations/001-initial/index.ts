@@ -1,3 +1,4 @@
+import { ACTION_ITEMS_SCHEMA } from './actionItems';
 import { BARCODES_SCHEMA } from './barcodes';
 import { CONTRIBUTIONS_SCHEMA } from './contributions';
 import { ENTITLEMENT_SCHEMA } from './entitlement';
@@ -14,6 +15,7 @@ export const INITIAL_SCHEMA: string = [
   SESSIONS_SCHEMA,
   ITEMS_SCHEMA,
   LIST_INDEXES_SCHEMA,
+  ACTION_ITEMS_SCHEMA,
   TOTALS_SCHEMA,
   VALUES_SCHEMA,
   BARCODES_SCHEMA,

@@ -1,0 +1,3 @@
+export const ACTION_ITEMS_SCHEMA = `
+  CREATE INDEX orangeItemsByDifference ON items (sessionId, differenceKey, position) WHERE severityRank = 1;
+`;
