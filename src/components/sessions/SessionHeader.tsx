@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import type { CountSession } from '../../domain/session';
 import { useSessionStatusText } from '../../hooks/sessions/useSessionStatusText';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { SessionsSheet } from './SessionsSheet';
 
 interface SessionHeaderProps {
   session: CountSession;
@@ -12,25 +16,50 @@ interface SessionHeaderProps {
   action?: ReactNode;
 }
 
-/** The header of the tabs that show the active session. */
+/** The header of the tabs that show the active session. Its title opens the Sessions sheet. */
 export function SessionHeader({ session, action }: SessionHeaderProps): ReactElement {
+  const { t } = useTranslation();
   const statusText = useSessionStatusText(session);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
+      <Touchable
+        aria-label={t('sessions.sheet.open', { name: session.name, status: statusText })}
+        onPress={openSheet}
+        style={styles.titleButton}
+      >
         <AppText variant="overline" color="neutral" numberOfLines={1}>
           {statusText}
         </AppText>
-        <AppText role="heading" variant="title" numberOfLines={1}>
-          {session.name}
-        </AppText>
-      </View>
+        <View style={styles.nameRow}>
+          <AppText role="heading" variant="title" numberOfLines={1} style={styles.name}>
+            {session.name}
+          </AppText>
+          <Icon name="chevron-down" />
+        </View>
+      </Touchable>
       {action}
+      {isSheetOpen && <SessionsSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
-  titles: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingVertical: SPACING.sm },
+  titleButton: {
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    marginLeft: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.input,
+  },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1 },
 });

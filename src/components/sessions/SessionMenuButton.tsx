@@ -1,46 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isReadOnly, type CountSession } from '../../domain/session';
-import { usePremiumGate } from '../../hooks/premium/usePremiumGate';
+import { isReadOnly } from '../../domain/session';
+import type { SessionSummary } from '../../domain/sessionSummary';
+import { useSessionStatusText } from '../../hooks/sessions/useSessionStatusText';
 import { IconButton } from '../ui/IconButton';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { NewSessionSection } from './NewSessionSection';
+import { SessionPrompt, type PromptedAction } from './prompts/SessionPrompt';
+import { SessionActionGroup } from './SessionActionGroup';
+import { SessionImportGroup } from './SessionImportGroup';
 
-export function SessionMenuButton({ session }: { session: CountSession }): ReactElement {
+interface SessionMenuButtonProps extends SessionSummary {
+  /** A `header` menu belongs to the active session, so it also offers the imports. */
+  placement: 'header' | 'row';
+}
+
+export function SessionMenuButton({ session, totals, placement }: SessionMenuButtonProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requirePremium = usePremiumGate();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openImport(intent?: 'merge' | 'combine'): void {
-    setIsOpen(false);
-    navigation.navigate('Import', intent && { intent });
-  }
-
-  function openErpImport(): void {
-    setIsOpen(false);
-    requirePremium('erp', () => navigation.navigate('ErpImport'));
-  }
+  const statusText = useSessionStatusText(session);
+  const [overlay, setOverlay] = useState<'menu' | PromptedAction | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const isInHeader = placement === 'header';
 
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('sessions.menu.open')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={session.name} onClose={() => setIsOpen(false)}>
-          <ListGroup>
-            {!isReadOnly(session) && (
-              <ListRow icon="file-plus" title={t('sessions.menu.merge')} onPress={() => openImport('merge')} />
-            )}
-            {!isReadOnly(session) && (
-              <ListRow icon="smartphone" title={t('sessions.menu.combine')} onPress={() => openImport('combine')} />
-            )}
-            <ListRow icon="file-text" title={t('common.importSpreadsheet')} onPress={() => openImport()} />
-            <ListRow icon="server" title={t('sessions.importFromErp')} onPress={openErpImport} />
-          </ListGroup>
+      <IconButton
+        icon="more-horizontal"
+        variant={isInHeader ? 'round' : 'plain'}
+        label={isInHeader ? t('sessions.menu.open') : t('sessions.menu.openFor', { name: session.name })}
+        onPress={() => setOverlay('menu')}
+      />
+      {overlay === 'menu' && (
+        <Sheet title={session.name} subtitle={statusText} onClose={closeOverlay}>
+          {isInHeader && !isReadOnly(session) && <SessionImportGroup onNavigate={closeOverlay} />}
+          <SessionActionGroup session={session} onSelect={setOverlay} />
+          {isInHeader && <NewSessionSection onNavigate={closeOverlay} />}
         </Sheet>
+      )}
+      {overlay !== null && overlay !== 'menu' && (
+        <SessionPrompt action={overlay} session={session} totals={totals} onClose={closeOverlay} />
       )}
     </>
   );

@@ -12,7 +12,7 @@ export function getContentColor(theme: Theme, color: ContentColor): string {
 }
 
 // Body text doubles with the system text size. Large text grows less, as it does in the system's own styles.
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_FONT_SIZE_INCREASE = 15;
 
 export interface AppTextProps extends TextProps {

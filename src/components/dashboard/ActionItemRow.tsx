@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import type { Item } from '../../domain/item';
+import type { ItemListQuery } from '../../domain/itemList';
+import { useStatusBadge } from '../../hooks/items/useStatusBadge';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Touchable } from '../ui/Touchable';
+
+/** The row of a counted item shows `expectedQty`, so a blind session must pass only pending items. */
+export function ActionItemRow({ item, icon }: { item: Item; icon: IconName }): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const navigation = useNavigation();
+  const badge = useStatusBadge(item, false);
+  const isPending = item.countedQty === null;
+  const subtitle = isPending
+    ? [item.sku, item.locationName].filter(Boolean).join(' · ')
+    : t('dashboard.actions.quantities', {
+        counted: formatQuantity(item.countedQty),
+        expected: formatQuantity(item.expectedQty),
+      });
+
+  function openItem(): void {
+    const pendingItemsQuery: ItemListQuery = { sessionId: item.sessionId, filter: 'pending', order: 'file' };
+    navigation.navigate('ItemDetail', { itemId: item.id, listQuery: isPending ? pendingItemsQuery : undefined });
+  }
+
+  return (
+    <Touchable aria-label={[item.name, subtitle, badge.label].join(', ')} onPress={openItem} style={styles.row}>
+      <IconTile icon={icon} tone={badge.tone} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {item.name}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="secondary" color="neutral" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+          <Badge {...badge} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});
