@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { CameraStatus } from '../../hooks/scanner/useCameraAccess';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useShowError } from '../../hooks/useShowError';
+import { Button } from '../ui/Button';
+import { StateCard } from '../ui/StateCard';
+
+interface CameraAccessCardProps {
+  status: Exclude<CameraStatus, 'granted' | 'loading'>;
+  onRequestAccess: () => void;
+}
+
+/** Replaces the viewfinder while the camera cannot run. */
+export function CameraAccessCard({ status, onRequestAccess }: CameraAccessCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { linkOpener } = useAppContext();
+  const showError = useShowError();
+  const textName = status === 'blocked' ? 'denied' : status;
+  return (
+    <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <StateCard
+        icon={status === 'undetermined' ? 'camera' : 'camera-off'}
+        tone={status === 'failed' ? 'red' : 'brand'}
+        title={t(`scanner.camera.${textName}.title`)}
+        message={t(`scanner.camera.${textName}.message`)}
+      >
+        {status === 'undetermined' && <Button label={t('scanner.camera.allow')} onPress={onRequestAccess} />}
+        {status === 'failed' && <Button label={t('common.retry')} onPress={onRequestAccess} />}
+        {textName === 'denied' && (
+          <Button
+            label={t('scanner.camera.openSettings')}
+            onPress={() => void linkOpener.openSystemSettings().catch(showError)}
+          />
+        )}
+        {status === 'denied' && (
+          <Button variant="text" isCompact label={t('scanner.camera.askAgain')} onPress={onRequestAccess} />
+        )}
+      </StateCard>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });

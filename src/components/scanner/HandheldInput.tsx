@@ -1,0 +1,65 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { createLineReader } from '../../domain/lineReader';
+
+interface HandheldInputProps {
+  /** While this is true, the input takes the focus back whenever it loses it. */
+  isActive: boolean;
+  onCode: (code: string) => void;
+}
+
+/**
+ * An invisible input for a scanner that acts as a keyboard. Such a scanner types faster than JavaScript can reset the
+ * text, so the input is uncontrolled and multiline: Enter stays in the text and separates the codes.
+ */
+export function HandheldInput({ isActive, onCode }: HandheldInputProps): ReactElement {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [readLines] = useState(createLineReader);
+  const [isClearable, setIsClearable] = useState(false);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const input = inputRef.current;
+    input?.focus();
+    return () => input?.blur();
+  }, [isActive]);
+
+  // `clear()` sends the event count of the last render, so inside onChangeText it would always be discarded.
+  useEffect(() => {
+    if (isClearable) inputRef.current?.clear();
+  }, [isClearable]);
+
+  function readCodes(text: string): void {
+    const result = readLines(text);
+    for (const line of result.newLines) onCode(line);
+    setIsClearable(result.isClearable);
+  }
+
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label={t('scanner.handheldInput')}
+      multiline
+      caretHidden
+      contextMenuHidden
+      showSoftInputOnFocus={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      // On iOS this turns off smart punctuation, which would replace "--" with a dash.
+      keyboardType="ascii-capable"
+      onChangeText={readCodes}
+      onBlur={isActive ? () => inputRef.current?.focus() : undefined}
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Android gives no focus to a view without a size.
+  input: { position: 'absolute', top: 0, left: 0, right: 0, height: 1, opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '../../domain/item';
+import { useItemList } from '../../hooks/items/useItemList';
+import { ListRow } from '../ui/ListRow';
+import { QueryView } from '../ui/QueryView';
+import { SearchField } from '../ui/SearchField';
+import { StateCard } from '../ui/StateCard';
+import { SheetList } from './SheetList';
+
+interface ItemPickerProps {
+  sessionId: string;
+  onSelect: (item: Item) => void;
+}
+
+export function ItemPicker({ sessionId, onSelect }: ItemPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const listQuery = useItemList({ sessionId, filter: 'all', order: 'file', searchText });
+  return (
+    <>
+      {/* The field keeps its focus after Enter, so a handheld scanner can search by the item's own barcode. */}
+      <SearchField
+        autoFocus
+        submitBehavior="submit"
+        label={t('scanner.link.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueryView query={listQuery}>
+        {(items) =>
+          items.length === 0 ? (
+            <StateCard
+              icon="search"
+              title={t('scanner.link.noItemsTitle')}
+              message={t('scanner.link.noItemsMessage')}
+            />
+          ) : (
+            <SheetList
+              data={items}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <ListRow
+                  title={item.name}
+                  subtitle={[item.sku, item.locationName].filter(Boolean).join(' · ')}
+                  onPress={() => onSelect(item)}
+                />
+              )}
+              onEndReached={() => void listQuery.fetchNextPage({ cancelRefetch: false })}
+            />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

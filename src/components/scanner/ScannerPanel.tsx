@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { isExpectedHidden, isReadOnly, type CountSession } from '../../domain/session';
+import type { Scanner } from '../../hooks/scanner/useScanner';
+import { useBottomInset } from '../../hooks/useTabBarInset';
+import { createStylesHook } from '../../hooks/useTheme';
+import { useSettingsStore } from '../../store/settingsStore';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { CompactItemForm } from './CompactItemForm';
+
+const MODE_ICONS = { rapid: 'zap', lookup: 'maximize', archived: 'archive' } as const;
+
+interface ScannerPanelProps {
+  session: CountSession;
+  scanner: Scanner;
+  onTypeCode: () => void;
+}
+
+/** The sheet over the live camera. It is not modal, so the next scan needs no tap. */
+export function ScannerPanel({ session, scanner, onTypeCode }: ScannerPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { scannedItem, controller } = scanner;
+  return (
+    <View style={[styles.panel, { paddingBottom: useBottomInset() }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {scannedItem ? (
+          <CompactItemForm
+            scannedItem={scannedItem}
+            controller={controller}
+            isExpectedHidden={isExpectedHidden(session)}
+          />
+        ) : (
+          <ModeSummary isArchived={isReadOnly(session)} />
+        )}
+        <Button variant="text" isCompact icon="type" label={t('scanner.typing.open')} onPress={onTypeCode} />
+      </ScrollView>
+    </View>
+  );
+}
+
+function ModeSummary({ isArchived }: { isArchived: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const selectedMode = useSettingsStore((state) => (state.isRapidScanEnabled ? 'rapid' : 'lookup'));
+  const mode = isArchived ? 'archived' : selectedMode;
+  return (
+    <View style={styles.summary}>
+      <IconTile icon={MODE_ICONS[mode]} />
+      <View style={styles.summaryTexts}>
+        <AppText role="heading" variant="bodyStrong">
+          {t(`scanner.ready.${mode}.title`)}
+        </AppText>
+        <AppText variant="secondary" color="neutral">
+          {t(`scanner.ready.${mode}.message`)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  panel: {
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    maxHeight: '50%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.screen },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.surfaceMuted,
+  },
+  summaryTexts: { flex: 1 },
+}));
