@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { HistoryScreen } from '../screens/sessions/HistoryScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
     </Stack.Navigator>
   );
