@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { AppDependencies, NativeAppearance } from '../../src/platform/dependencies';
 import type { FilePicker } from '../../src/platform/filePicker/types';
 import type { ShareSheet } from '../../src/platform/shareSheet/types';
+import { toPickedFile } from '../blobFile';
 import { createMemoryFileStorage, createMemorySecureStorage, type MemoryFileStorage } from '../memoryStorage';
 import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
 import { createBrowserCamera } from './browserCamera';
@@ -16,14 +17,7 @@ const browserAppearance: NativeAppearance = {
 const browserFilePicker: FilePicker = {
   async pickSpreadsheet() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    if (!file) return null;
-    return {
-      name: file.name,
-      byteCount: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      // A browser reads the original file and makes no copy.
-      deleteCopy: async () => undefined,
-    };
+    return file ? toPickedFile(file.name, file) : null;
   },
 };
 

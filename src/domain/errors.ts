@@ -19,6 +19,23 @@ export type ErrorCode =
   // Counting
   | 'quantity_out_of_range'
   | 'undo_outdated'
+  // Import
+  | 'file_too_large'
+  | 'workbook_too_large'
+  | 'file_too_many_rows'
+  | 'file_password_protected'
+  | 'file_unreadable'
+  | 'file_empty'
+  | 'file_unclosed_quote'
+  | 'backup_too_new'
+  | 'backup_column_missing'
+  | 'backup_session_missing'
+  | 'backup_several_sessions'
+  | 'backup_value_invalid'
+  | 'backup_value_truncated'
+  | 'combine_not_backup'
+  | 'combine_same_session'
+  | 'combine_file_outdated'
   // ERP
   | 'server_unreachable'
   | 'server_timeout'

@@ -14,19 +14,24 @@ export function createFakeClock() {
   };
 }
 
+export function createPickedFile(name: string, content: string | Uint8Array) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return {
+    name,
+    byteCount: bytes.length,
+    readFirstBytes: async (maxByteCount: number) => bytes.subarray(0, maxByteCount),
+    readBytes: jest.fn(async () => bytes),
+    deleteCopy: jest.fn(async () => undefined),
+  };
+}
+
 /** With no file queued, the picker behaves as if the user cancelled. */
 export function createFakeFilePicker() {
   const queuedFiles: PickedFile[] = [];
   return {
     pickSpreadsheet: async () => queuedFiles.shift() ?? null,
     queueFile: (name: string, content: string | Uint8Array) => {
-      const bytes = new Uint8Array(Buffer.from(content));
-      const file = {
-        name,
-        byteCount: bytes.length,
-        readBytes: jest.fn(async () => bytes),
-        deleteCopy: jest.fn(async () => undefined),
-      };
+      const file = createPickedFile(name, content);
       queuedFiles.push(file);
       return file;
     },

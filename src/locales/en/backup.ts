@@ -1,1 +1,31 @@
-export const backup = {} as const;
+export const backup = {
+  fileDetail: 'ShelfTally export · {{date}}',
+  summary: { items_one: 'item', items_other: 'items', counted: 'counted' },
+  partial: 'This file has only the {{filter}} items of its count. A full backup is exported with the All filter.',
+  combine: {
+    taken: 'New counts',
+    replaced: 'Updated',
+    toReview: 'To review',
+    addedItems_one: "1 counted item isn't in your list yet and will be added.",
+    addedItems_other: "{{count, number}} counted items aren't in your list yet and will be added.",
+    noConflicts: 'No item was counted on both phones, so there is nothing to review.',
+    upToDate: { title: 'Nothing new in this file', message: 'Every count in it has been combined already.' },
+    reviewTitle: 'Counted on both phones',
+    chooseForAll: 'Choose for all',
+    mine: 'Mine',
+    theirs: 'Theirs',
+    result: 'Result',
+    choices: { mine: 'Keep mine', theirs: 'Use theirs', both: 'Add both' },
+    choiceHints: {
+      mine: 'Their counts of these items are ignored',
+      theirs: 'Their counts replace yours',
+      both: 'You each counted a different part of the stock',
+    },
+    earlierQty: 'Mine includes {{quantity}} from their earlier file. Adding replaces that part.',
+    confirm: 'Combine counts',
+    undecided_one: '1 item left to review',
+    undecided_other: '{{count, number}} items left to review',
+    progress: 'Combining counts',
+    success: 'Counts combined',
+  },
+} as const;

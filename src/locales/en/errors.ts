@@ -23,6 +23,30 @@ export const errors: Record<ErrorCode, string> = {
   // Counting
   quantity_out_of_range: 'A count must be zero or more and below ten million, so this was not saved.',
   undo_outdated: "This item has been counted again since, so that change can't be undone.",
+  // Import
+  file_too_large:
+    "This file is larger than {{maxMegabytes}} MB. Remove the columns you don't need or split it, then try again.",
+  workbook_too_large: 'This workbook is too large to open on a phone. Save the sheet you need as CSV, then try again.',
+  file_too_many_rows:
+    'This file has more than {{maxRowCount, number}} rows. Split it, or delete any empty rows below the list.',
+  file_password_protected: 'This file is protected with a password. Save a copy without one, then try again.',
+  file_unreadable: "This file is damaged or isn't a spreadsheet. Export it again as .xlsx, .xls or .csv.",
+  file_empty: 'This file is empty. It needs a row of headings and at least one item below it.',
+  file_unclosed_quote:
+    'Row {{rowNumber}} has a quotation mark that is never closed, which hides the rows after it. Remove it and try again.',
+  backup_too_new: 'This file was exported by a newer version of ShelfTally. Update the app to open it.',
+  backup_column_missing: 'The “{{header}}” column was removed from this ShelfTally export. Use the original file.',
+  backup_session_missing:
+    'The first item row, which also describes the count, was removed from this ShelfTally export. Use the original file.',
+  backup_several_sessions:
+    'This file holds several ShelfTally exports pasted together. Use the original files, one at a time.',
+  backup_value_invalid:
+    "Row {{rowNumber}} of this ShelfTally export has “{{cellText}}” under {{header}}, which can't be read. Correct it or use the original file.",
+  backup_value_truncated:
+    'A spreadsheet program shortened the {{header}} in row {{rowNumber}} to “{{cellText}}”. Use the original file.',
+  combine_not_backup: "This isn't a ShelfTally export. On the other phone, open Reports and share the CSV.",
+  combine_same_session: 'This file was exported from this same count. Choose the file from the other phone.',
+  combine_file_outdated: 'You have already combined a newer file from that phone, so this one is out of date.',
   // ERP
   server_unreachable: "The server can't be reached. Check your internet connection and the server address.",
   server_timeout: "The server didn't answer within 30 seconds. Check your connection and try again.",

@@ -2,6 +2,7 @@
 export interface PickedFile {
   name: string;
   byteCount: number;
+  readFirstBytes: (maxByteCount: number) => Promise<Uint8Array>;
   readBytes: () => Promise<Uint8Array>;
   deleteCopy: () => Promise<void>;
 }

@@ -1,0 +1,76 @@
+import { splitIntoBatches } from '../../database/bulkWrites';
+import { saveContributions } from '../../database/contributions';
+import type { Transaction } from '../../database/database';
+import { ERP_COLUMNS } from '../../database/itemColumns';
+import { updateItems } from '../../database/items';
+import { insertLinkedBarcodes } from '../../database/linkedBarcodes';
+import { getSession, updateSession } from '../../database/sessions';
+import { throwIfCancelled } from '../../domain/errors';
+import type { ProgressOptions } from '../../domain/progress';
+import type { ServiceContext } from '../context';
+import { writeCounts, type CountChange } from '../counting/writeCounts';
+import { appendItems } from '../items/appendItems';
+import { addSession } from '../sessions/addSession';
+import type { Backup, BackupItem } from './backup';
+
+/**
+ * Stores `backup` as a new active session. The session gets a new id,
+ * because phones that restore one file must remain distinct sources when their counts are combined.
+ */
+export function restoreBackup(
+  context: ServiceContext,
+  { session, items }: Backup,
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const { id: sessionId } = await addSession(transaction, context, session);
+    const batches = splitIntoBatches(items);
+    for (const [batchIndex, batch] of batches.entries()) {
+      await restoreItems(transaction, context, sessionId, batch);
+      onProgress?.((batchIndex + 1) / batches.length);
+      throwIfCancelled(signal);
+    }
+
+    // The status is written last, because an archived session accepts no items.
+    const storedSession = await getSession(transaction, sessionId);
+    const status = session.status === 'draft' ? storedSession.status : session.status;
+    await updateSession(transaction, { ...storedSession, ...session, status });
+  });
+}
+
+async function restoreItems(
+  transaction: Transaction,
+  context: ServiceContext,
+  sessionId: string,
+  backupItems: readonly BackupItem[],
+): Promise<void> {
+  const newItems = backupItems.map(({ countedQty, countedAt, linkedBarcodes, contributions, ...newItem }) => newItem);
+  const items = await appendItems(transaction, context, sessionId, newItems);
+  const pairs = backupItems.flatMap((backupItem, index) => (items[index] ? { backupItem, item: items[index] } : []));
+
+  const countChanges = pairs
+    .filter(({ backupItem }) => backupItem.countedQty !== null)
+    .map(({ item, backupItem }): CountChange => ({
+      item,
+      newQty: backupItem.countedQty,
+      method: 'import',
+      countedAt: backupItem.countedAt ?? undefined,
+      overrides: { recountRequestedAt: backupItem.recountRequestedAt },
+    }));
+  await writeCounts(transaction, context, countChanges);
+  // Writing a count resets the upload state, which the backup must keep.
+  const countedErpItems = countChanges.map(({ item }) => item).filter((item) => item.erpProductId !== null);
+  await updateItems(transaction, countedErpItems, ERP_COLUMNS);
+
+  await insertLinkedBarcodes(
+    transaction,
+    sessionId,
+    pairs.flatMap(({ item, backupItem }) => backupItem.linkedBarcodes.map((link) => ({ ...link, itemId: item.id }))),
+  );
+  await saveContributions(
+    transaction,
+    pairs.flatMap(({ item, backupItem }) =>
+      backupItem.contributions.map((contribution) => ({ ...contribution, itemId: item.id })),
+    ),
+  );
+}

@@ -1,0 +1,99 @@
+import { splitIntoBatches } from '../../database/bulkWrites';
+import { saveContributions } from '../../database/contributions';
+import type { Transaction } from '../../database/database';
+import { getAnnotation } from '../../domain/annotation';
+import { getCombinedContributions, getCombinedQty, type CombineChoice } from '../../domain/combining';
+import { throwIfCancelled } from '../../domain/errors';
+import type { ProgressOptions } from '../../domain/progress';
+import type { Backup, BackupItem } from '../backup/backup';
+import type { ServiceContext } from '../context';
+import { writeCounts, type CountChange } from '../counting/writeCounts';
+import { toImportItem } from '../import/importItem';
+import { appendItems } from '../items/appendItems';
+import { planCombination, type CombineEntry } from './planCombination';
+
+export interface CombineRequest {
+  sessionId: string;
+  backup: Backup;
+  /** A review item without a choice is left unchanged, and is listed again when the file is next combined. */
+  choicesByItemId: ReadonlyMap<string, CombineChoice>;
+}
+
+interface Resolution {
+  entry: CombineEntry;
+  choice: CombineChoice;
+}
+
+/** Plans again inside the transaction, so it never writes from an outdated preview. */
+export function combineCounts(
+  context: ServiceContext,
+  request: CombineRequest,
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const plan = await planCombination(transaction, request.sessionId, request.backup);
+    const newEntries = await addMissingItems(transaction, context, request, plan.newItems);
+    const resolutions = [...plan.entries, ...newEntries].flatMap((entry): Resolution[] => {
+      const choice = entry.action === 'ask' ? request.choicesByItemId.get(entry.item.id) : entry.action;
+      return choice ? [{ entry, choice }] : [];
+    });
+
+    const batches = splitIntoBatches(resolutions);
+    for (const [batchIndex, batch] of batches.entries()) {
+      await storeResolutions(transaction, context, batch);
+      onProgress?.((batchIndex + 1) / batches.length);
+      throwIfCancelled(signal);
+    }
+  });
+}
+
+async function addMissingItems(
+  transaction: Transaction,
+  context: ServiceContext,
+  { sessionId, backup }: CombineRequest,
+  incomingItems: readonly BackupItem[],
+): Promise<CombineEntry[]> {
+  const { sourceSessionId, exportedAt } = backup.session;
+  const newItems = incomingItems.map((item) => ({ ...toImportItem(item), origin: item.origin }));
+  const items = await appendItems(transaction, context, sessionId, newItems);
+  return incomingItems.flatMap((incomingItem, index): CombineEntry[] => {
+    const item = items[index];
+    return item ? [{ item, incomingItem, contributions: [], sourceSessionId, exportedAt, action: 'theirs' }] : [];
+  });
+}
+
+async function storeResolutions(
+  transaction: Transaction,
+  context: ServiceContext,
+  resolutions: readonly Resolution[],
+): Promise<void> {
+  await writeCounts(transaction, context, resolutions.filter(({ choice }) => choice !== 'mine').map(toCountChange));
+  await saveContributions(
+    transaction,
+    resolutions.flatMap(({ entry, choice }) =>
+      getCombinedContributions(entry, choice).map((contribution) => ({ ...contribution, itemId: entry.item.id })),
+    ),
+  );
+}
+
+function toCountChange({ entry, choice }: Resolution): CountChange {
+  const { item, incomingItem } = entry;
+  const newQty = getCombinedQty(entry, choice);
+  return {
+    item,
+    newQty,
+    method: 'import',
+    countedAt: incomingItem.countedAt ?? undefined,
+    overrides: getAnnotation({
+      expectedQty: item.expectedQty,
+      countedQty: newQty,
+      note: joinNotes(item.note, incomingItem.note),
+      varianceReason: item.varianceReason ?? incomingItem.varianceReason,
+    }),
+  };
+}
+
+function joinNotes(note: string, incomingNote: string): string {
+  if (note.includes(incomingNote)) return note;
+  return incomingNote.includes(note) ? incomingNote : `${note}\n${incomingNote}`;
+}

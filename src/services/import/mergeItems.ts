@@ -1,0 +1,75 @@
+import { splitIntoBatches } from '../../database/bulkWrites';
+import type { SqlReader } from '../../database/database';
+import { updateItems } from '../../database/items';
+import { getWritableSession, updateSession } from '../../database/sessions';
+import { throwIfCancelled } from '../../domain/errors';
+import { groupBy } from '../../domain/groupBy';
+import type { Item } from '../../domain/item';
+import type { ProgressOptions } from '../../domain/progress';
+import type { ServiceContext } from '../context';
+import { appendItems } from '../items/appendItems';
+import { listSessionItems } from '../items/listSessionItems';
+import { toImportItem, type ImportItem } from './importItem';
+import { matchItems, STOCK_KEY_FUNCTIONS, type GetMatchKey } from './matchItems';
+
+export interface MergePlan {
+  newItems: ImportItem[];
+  /** The stored items whose `expectedQty` or `name` changes, with their new values. */
+  changedItems: Item[];
+}
+
+export async function planMerge(
+  reader: SqlReader,
+  sessionId: string,
+  incomingItems: readonly ImportItem[],
+): Promise<MergePlan> {
+  const storedItems = await listSessionItems(reader, sessionId);
+  const matches = matchItems(storedItems, incomingItems, [
+    ...STOCK_KEY_FUNCTIONS,
+    ...listSkuKeyFunctions(storedItems, incomingItems),
+  ]);
+
+  const changedItems: Item[] = [];
+  for (const [{ sku, name, expectedQty }, storedItem] of matches) {
+    // A row without a name has its SKU as the name, which must not replace a real one.
+    const newName = name === sku ? storedItem.name : name;
+    if (newName !== storedItem.name || expectedQty !== storedItem.expectedQty) {
+      changedItems.push({ ...storedItem, name: newName, expectedQty });
+    }
+  }
+  return { newItems: incomingItems.filter((item) => !matches.has(item)).map(toImportItem), changedItems };
+}
+
+/** Updates `expectedQty` and `name`, and adds the new items. It never changes a count. */
+export function mergeItems(
+  context: ServiceContext,
+  sessionId: string,
+  incomingItems: readonly ImportItem[],
+  { signal, onProgress }: ProgressOptions = {},
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const session = await getWritableSession(transaction, sessionId);
+    const { newItems, changedItems } = await planMerge(transaction, sessionId, incomingItems);
+    const writes = [
+      ...splitIntoBatches(changedItems).map((batch) => () => updateItems(transaction, batch, ['name', 'expectedQty'])),
+      ...splitIntoBatches(newItems).map((batch) => () => appendItems(transaction, context, sessionId, batch)),
+    ];
+    for (const [index, writeBatch] of writes.entries()) {
+      await writeBatch();
+      onProgress?.((index + 1) / writes.length);
+      throwIfCancelled(signal);
+    }
+    await updateSession(transaction, { ...session, updatedAt: context.clock.getTime() });
+  });
+}
+
+/** When only one of the two lists has locations, a SKU that occurs once in each identifies its item. */
+function listSkuKeyFunctions(storedItems: readonly Item[], incomingItems: readonly ImportItem[]): GetMatchKey[] {
+  if (hasLocations(storedItems) === hasLocations(incomingItems)) return [];
+  const groups = [groupBy(storedItems, ({ sku }) => sku), groupBy(incomingItems, ({ sku }) => sku)];
+  return [({ sku }) => (groups.every((itemsBySku) => itemsBySku.get(sku)?.length === 1) ? sku : null)];
+}
+
+function hasLocations(items: readonly ImportItem[]): boolean {
+  return items.some(({ locationName }) => locationName !== null);
+}

@@ -1,0 +1,73 @@
+import type { QuantityColumn } from '../../domain/importMapping';
+import { normalizeText } from '../../domain/text';
+import { getHeaderRank } from './headerSynonyms';
+import { isUnitName } from './unitNames';
+
+// The capture groups are the quantity header and its qualifier.
+const QUALIFIED_HEADER_PATTERNS = [
+  /^(.+?) ?\[(.+)\]$/,
+  /^(.+?) ?\((.+)\)$/,
+  /^(.+?)(?: [-–@] |: | at )(.+)$/,
+  /^(current quantity) (.+)$/i,
+  /^(inventory)_(.+)$/i,
+];
+
+// With one of these words, a qualifier names another figure or a period instead of a location.
+const OTHER_FIGURE_PATTERN = new RegExp(
+  `\\b(?:${`new old previous last opening counted count actual physical reserved committed allocated incoming outgoing
+    ordered order sold received damaged forecast available min minimum max maximum alert reorder safety target value
+    cost price total all difference variance policy tracker management id status date quantity qty level
+    valor valeur wert valore waarde minimo maximo reservado reserve reserviert`.replace(
+    /\s+/g,
+    '|',
+  )})\\b|^(?:in|out)$|[$€£%]`,
+);
+const PERIOD_PATTERN =
+  /\b20\d\d\b|\d[/.]\d+[/.]\d|^(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|q[1-4]|week \d+)$/;
+
+export interface QuantityCandidate extends QuantityColumn {
+  rank: number;
+}
+
+/** Returns the columns whose header names a stock quantity, best first. */
+export function listQuantityCandidates(headers: readonly string[]): QuantityCandidate[] {
+  return headers
+    .map(parseQuantityHeader)
+    .filter((candidate) => candidate !== null)
+    .sort((first, second) => first.rank - second.rank);
+}
+
+function parseQuantityHeader(header: string): QuantityCandidate | null {
+  const plainRank = getHeaderRank('expectedQty', header);
+  if (plainRank !== undefined) return { header, locationName: null, rank: plainRank };
+
+  for (const pattern of QUALIFIED_HEADER_PATTERNS) {
+    const [, baseHeader = '', qualifier = ''] = pattern.exec(header) ?? [];
+    const rank = getHeaderRank('expectedQty', baseHeader);
+    if (rank === undefined) continue;
+
+    const locationName = qualifier.replaceAll('_', ' ').trim();
+    const words = normalizeText(locationName);
+    if (OTHER_FIGURE_PATTERN.test(words)) return null;
+    const isLocation = words !== '' && !isUnitName(words) && !PERIOD_PATTERN.test(words) && !words.startsWith('#');
+    return { header, locationName: isLocation ? locationName : null, rank };
+  }
+  return null;
+}
+
+/** Selects one column per location if the file has several, and otherwise the best single column. */
+export function selectQuantityColumns(headers: readonly string[]): QuantityColumn[] {
+  const candidates = listQuantityCandidates(headers);
+  const locationRank = candidates.find(({ locationName }) => locationName !== null)?.rank;
+  const locationColumns = candidates.filter(({ locationName, rank }) => locationName !== null && rank === locationRank);
+  const selectedColumns = locationColumns.length > 1 ? locationColumns : candidates.slice(0, 1);
+  return selectedColumns.map(({ header, locationName }) => ({ header, locationName }));
+}
+
+/** Builds the columns that the user selected. With several, each is a location, named after its header. */
+export function toQuantityColumns(headers: readonly string[]): QuantityColumn[] {
+  return headers.map((header) => ({
+    header,
+    locationName: parseQuantityHeader(header)?.locationName ?? (headers.length > 1 ? header : null),
+  }));
+}
