@@ -23,6 +23,7 @@ export function createMemoryFileStorage(): MemoryFileStorage {
   return {
     filesByUri,
     getFileUri,
+    hasFile: async (path) => filesByUri.has(getFileUri(path)),
     async writeFile(path, content) {
       filesByUri.set(getFileUri(path), typeof content === 'string' ? new TextEncoder().encode(content) : content);
     },

@@ -5,6 +5,7 @@ import type { FilePicker } from '../../src/platform/filePicker/types';
 import type { ShareSheet } from '../../src/platform/shareSheet/types';
 import { toPickedFile } from '../blobFile';
 import { createMemoryFileStorage, createMemorySecureStorage, type MemoryFileStorage } from '../memoryStorage';
+import { devServerPrinter } from '../printer/devServerPrinter';
 import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
 import { createBrowserCamera } from './browserCamera';
 
@@ -44,6 +45,7 @@ export function createBrowserDependencies(): Partial<AppDependencies> {
     databaseOpener: unencryptedDatabaseOpener,
     filePicker: browserFilePicker,
     fileStorage,
+    printer: devServerPrinter,
     secureStorage: createMemorySecureStorage(),
     shareSheet: createDownloadShareSheet(fileStorage),
   };

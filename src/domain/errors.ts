@@ -56,6 +56,11 @@ export type ErrorCode =
   | 'erp_too_many_items'
   | 'erp_too_many_stocked_items'
   | 'erp_conflict_outdated'
+  // Reports
+  | 'report_empty'
+  | 'report_hidden'
+  | 'report_file_missing'
+  | 'print_failed'
   // Sharing
   | 'sharing_unavailable'
   // Subscription

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { ReportPreviewScreen } from '../screens/reports/ReportPreviewScreen';
+import { VarianceScreen } from '../screens/reports/VarianceScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { HistoryScreen } from '../screens/sessions/HistoryScreen';
 import type { RootStackParamList } from './routes';
@@ -17,6 +19,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="Variance" component={VarianceScreen} />
+      <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { VarianceOrder } from '../domain/comparison';
 import type { PremiumFeature } from '../domain/entitlement';
 import type { ItemListQuery } from '../domain/itemList';
+import type { ReportSelection } from '../domain/report';
 
 export type TabParamList = {
   Dashboard: undefined;
@@ -28,7 +30,8 @@ export type RootStackParamList = {
 
   Scanner: undefined;
 
-  Variance: undefined;
+  Variance: { order: VarianceOrder } | undefined;
+  ReportPreview: ReportSelection;
 
   /** Leads through the connection, if none is saved, and the location picker to a new session. */
   ErpImport: undefined;

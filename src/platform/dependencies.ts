@@ -8,6 +8,7 @@ import type { FilePicker } from './filePicker/types';
 import type { FileStorage } from './fileStorage/types';
 import type { Haptics } from './haptics/types';
 import type { HttpClient } from './http/types';
+import type { Printer } from './printer/types';
 import type { ScanSounds } from './scanSounds/types';
 import type { SecureStorage } from './secureStorage/types';
 import type { ShareSheet } from './shareSheet/types';
@@ -52,6 +53,7 @@ export interface AppDependencies {
   httpClient: HttpClient;
   linkOpener: LinkOpener;
   locale: DeviceLocale;
+  printer: Printer;
   random: RandomSource;
   scanSounds: ScanSounds;
   secureStorage: SecureStorage;

@@ -13,6 +13,7 @@ import { expoFilePicker } from './filePicker/expoFilePicker';
 import { expoFileStorage } from './fileStorage/expoFileStorage';
 import { expoHaptics } from './haptics/expoHaptics';
 import { expoHttpClient } from './http/expoHttpClient';
+import { expoPrinter } from './printer/expoPrinter';
 import { createExpoScanSounds } from './scanSounds/expoScanSounds';
 import { expoSecureStorage } from './secureStorage/expoSecureStorage';
 import { expoShareSheet } from './shareSheet/expoShareSheet';
@@ -33,6 +34,7 @@ export function createDeviceDependencies(): AppDependencies {
     httpClient: expoHttpClient,
     linkOpener: { openUrl: openURL, openSystemSettings: openSettings },
     locale: getLocales()[0],
+    printer: expoPrinter,
     random: { generateId: randomUUID, generateBytes: getRandomBytesAsync },
     scanSounds: createExpoScanSounds(),
     secureStorage: expoSecureStorage,

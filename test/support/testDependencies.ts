@@ -13,6 +13,7 @@ import type { AppDependencies, DeviceLocale } from '../../src/platform/dependenc
 import { disabledDiagnostics } from '../../src/platform/diagnostics/disabledDiagnostics';
 import { registerCleanup } from './cleanup';
 import { createFakeCamera } from './fakeCamera';
+import { createFakePrinter } from './fakePrinter';
 import { createFakeClock, createFakeFilePicker, createRecordingShareSheet } from './fakes';
 import { createNodeDatabaseOpener } from './nodeDatabaseOpener';
 
@@ -61,6 +62,7 @@ export function createTestDependencies({
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
     locale,
+    printer: createFakePrinter(),
     random: { generateId: randomUUID, generateBytes: async (byteCount: number) => randomBytes(byteCount) },
     scanSounds: { playSound: jest.fn() },
     secureStorage: createMemorySecureStorage(),

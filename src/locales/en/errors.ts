@@ -71,6 +71,11 @@ export const errors: Record<ErrorCode, string> = {
   erp_too_many_stocked_items:
     'Even the products with stock make {{itemCount, number}} items, and a count holds up to {{maxItemCount, number}}. Start a count with fewer locations.',
   erp_conflict_outdated: 'This item has changed since the upload. Upload it again.',
+  // Reports
+  report_empty: 'No items match, so no report was made. Choose another filter.',
+  report_hidden: 'Finish this blind count to make a report. Until then you can save a CSV backup.',
+  report_file_missing: 'This report is no longer on the phone. Make a new one to share it.',
+  print_failed: "The PDF couldn't be made. Try again, or share a CSV instead.",
   // Sharing
   sharing_unavailable: "This phone can't share files right now. Check its restrictions and try again.",
   // Subscription

@@ -1,1 +1,45 @@
-export const variance = {} as const;
+export const variance = {
+  title: 'Variance',
+  orders: { severity: 'By severity', value: 'By value' },
+  columns: {
+    item: 'Item',
+    status: 'Status',
+    expected: 'Expected',
+    counted: 'Counted',
+    difference: 'Difference',
+    percent: 'Variance',
+    value: 'Value',
+  },
+  shortColumns: { expected: 'Expected', counted: 'Counted', difference: 'Diff.', percent: '%' },
+  statuses: { red: 'Critical', orange: 'Large', yellow: 'Small', green: 'Matching', pending: 'Pending' },
+  ranges: {
+    red: 'over {{orangeMax}}%',
+    orange: '{{yellowMax}}–{{orangeMax}}%',
+    yellow: 'up to {{yellowMax}}%',
+    green: 'no difference',
+    pending: 'not counted yet',
+  },
+  noCost: 'No cost',
+  empty: { title: 'Nothing to compare yet', message: 'Add or import items, then count them to see what differs.' },
+  blind: {
+    title: 'Hidden during a blind count',
+    message: 'Finish the count on the Dashboard to see what differs.',
+  },
+  value: {
+    title: 'Variance by value',
+    shortage: 'Shortage',
+    surplus: 'Surplus',
+    net: 'Net variance',
+    counted: 'Counted stock value',
+    uncosted_one: "{{count, number}} item has no cost and isn't included.",
+    uncosted_other: "{{count, number}} items have no cost and aren't included.",
+    seeItems: 'See items by value',
+  },
+  currency: {
+    change: 'Currency: {{currencyCode}}',
+    title: 'Currency',
+    subtitle: "The currency of this count's costs. Changing it doesn't convert them.",
+    search: 'Search currencies',
+    noMatch: 'No currency matches. Try its three-letter code, such as EUR.',
+  },
+} as const;

@@ -1,17 +1,29 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { throwIfDiskFull } from './diskSpace';
 import type { FileStorage } from './types';
 
 const ROOT_DIRECTORY_NAME = 'exports';
 
+function getFile(path: string): File {
+  return new File(Paths.document, ROOT_DIRECTORY_NAME, path);
+}
+
 export const expoFileStorage: FileStorage = {
   async writeFile(path, content) {
-    const file = new File(Paths.document, ROOT_DIRECTORY_NAME, path);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(content);
+    const file = getFile(path);
+    try {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(content);
+    } catch (error) {
+      throwIfDiskFull(error);
+      throw error;
+    }
   },
 
-  getFileUri: (path) => new File(Paths.document, ROOT_DIRECTORY_NAME, path).uri,
+  hasFile: async (path) => getFile(path).exists,
+
+  getFileUri: (path) => getFile(path).uri,
 
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);

@@ -5,6 +5,7 @@
 export interface FileStorage {
   /** Creates missing parent directories, and writes a string as UTF-8. */
   writeFile: (path: string, content: string | Uint8Array) => Promise<void>;
+  hasFile: (path: string) => Promise<boolean>;
   getFileUri: (path: string) => string;
   /** Deletes a directory with its content. The empty path deletes every file. */
   deleteDirectory: (path: string) => Promise<void>;

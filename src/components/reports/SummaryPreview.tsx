@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import type { ValueSummary } from '../../domain/money';
+import { SUMMARY_FIGURES } from '../../domain/report';
+import type { CountSession } from '../../domain/session';
+import { getAccuracyPercent, getCompletionPercent, getItemCount, type StatusTotals } from '../../domain/summary';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ValueFigures } from '../value/ValueFigures';
+
+interface SummaryPreviewProps {
+  session: CountSession;
+  totals: StatusTotals;
+  valueSummary: ValueSummary | null;
+}
+
+/** The figures of the PDF's first page. */
+export function SummaryPreview({ session, totals, valueSummary }: SummaryPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatInteger, formatPercent } = useFormatters();
+  const styles = useStyles();
+  return (
+    <Card style={styles.page}>
+      <View style={styles.masthead}>
+        <AppText variant="overline" color="brand">
+          {t('reports.pdf.summaryTitle')}
+        </AppText>
+        <AppText variant="section">{session.name}</AppText>
+      </View>
+      <Card variant="banner" style={styles.figures}>
+        <Figure label={t('reports.figures.completion')} value={formatPercent(getCompletionPercent(totals))} />
+        <Figure label={t('reports.figures.accuracy')} value={formatPercent(getAccuracyPercent(totals))} />
+      </Card>
+      <View style={styles.figures}>
+        {SUMMARY_FIGURES.map((filter) => (
+          <Figure
+            key={filter}
+            label={t(`reports.figures.${filter}`)}
+            value={formatInteger(getItemCount(totals, filter))}
+          />
+        ))}
+      </View>
+      {valueSummary && (
+        <View style={styles.values}>
+          <ValueFigures summary={valueSummary} currencyCode={session.currencyCode} />
+        </View>
+      )}
+      <AppText variant="secondary" color="neutral">
+        {t('reports.preview.summaryFootnote')}
+      </AppText>
+    </Card>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+      <AppText variant="secondary" color="neutral">
+        {label}
+      </AppText>
+      <AppText variant="title">{value}</AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  page: { gap: SPACING.md },
+  masthead: { paddingBottom: SPACING.md, borderBottomWidth: 2, borderColor: colors.primary },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  figure: { flexGrow: 1, minWidth: '30%' },
+  values: { paddingVertical: SPACING.md, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.surfaceMuted },
+}));

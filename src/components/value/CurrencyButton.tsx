@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CountSession } from '../../domain/session';
+import { useSetCurrency } from '../../hooks/value/useSetCurrency';
+import { Button } from '../ui/Button';
+import { CurrencySheet } from './CurrencySheet';
+
+export function CurrencyButton({ session: { id, currencyCode } }: { session: CountSession }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const setCurrency = useSetCurrency(id);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        isCompact
+        label={currencyCode}
+        trailingIcon="chevron-down"
+        accessibilityLabel={t('variance.currency.change', { currencyCode })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <CurrencySheet
+          selectedCode={currencyCode}
+          onSelect={setCurrency.mutate}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { flushUpdates, openTab, pressButton, pressControl } from './renderApp';
+import type { TestDependencies } from './testDependencies';
+
+type FormatName = 'CSV' | 'PDF';
+type FilterName = 'All' | 'Variance' | 'Matching' | 'Pending' | 'Critical';
+
+export async function openReportPreview(formatName: FormatName, filterName: FilterName = 'All') {
+  await openTab('Reports');
+  await pressControl('radio', formatName);
+  await pressButton(new RegExp(`^${filterName}, `));
+  await pressButton('Preview and share');
+}
+
+/** Makes a report through the Reports tab, and returns the file that reached the share sheet. */
+export async function shareReport(
+  { shareSheet: { sharedFiles } }: TestDependencies,
+  formatName: FormatName,
+  filterName: FilterName = 'All',
+) {
+  const fileIndex = sharedFiles.length;
+  await openReportPreview(formatName, filterName);
+  await pressButton(`Share ${formatName}`);
+  const sharedFile = await waitFor(() => {
+    const file = sharedFiles[fileIndex];
+    if (!file) throw new Error(`No file was shared for formatName=${formatName}`);
+    return file;
+  });
+  await screen.findByRole('heading', { name: 'Recent reports' });
+  await flushUpdates();
+  return sharedFile;
+}
