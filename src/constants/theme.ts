@@ -125,6 +125,7 @@ export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.extraBold, fontSize: 38, lineHeight: 46, letterSpacing: -0.8 },
   headline: { fontFamily: FONTS.extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   title: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  key: { fontFamily: FONTS.semiBold, fontSize: 22, lineHeight: 26 },
   section: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },

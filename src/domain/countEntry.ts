@@ -24,6 +24,12 @@ export interface EntryContext {
   decimalSeparator: string;
 }
 
+/** The two counts that a number typed for an already counted item can mean. */
+export interface SaveChoice {
+  addedQty: Quantity;
+  replacedQty: Quantity;
+}
+
 export const EMPTY_ENTRY: CountEntry = { text: '', isTotal: false };
 
 /** A recount starts from nothing, although the first count stays stored until it is replaced. */
@@ -34,6 +40,13 @@ export function getBaseQuantity(item: Item): Quantity | null {
 /** Returns the value so far, which is 36 for "3 × 12 +", or `null` for empty or invalid text. */
 export function getEntryQuantity({ text }: CountEntry, decimalSeparator: string): Quantity | null {
   return parseQuantity(removeTrailingOperator(text), decimalSeparator).quantity;
+}
+
+/** Returns `null` when `entry` has only one meaning. */
+export function getSaveChoice(entry: CountEntry, { baseQty, decimalSeparator }: EntryContext): SaveChoice | null {
+  const entryQty = getEntryQuantity(entry, decimalSeparator);
+  if (entry.isTotal || entryQty === null || baseQty === null || baseQty === 0) return null;
+  return { addedQty: baseQty + entryQty, replacedQty: entryQty };
 }
 
 export function applyEntryAction(entry: CountEntry, action: EntryAction, context: EntryContext): CountEntry {

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import type { Item } from '../../domain/item';
+import { isExpectedHidden, type CountSession } from '../../domain/session';
+import { useCountForm } from '../../hooks/counting/useCountForm';
+import type { CountSequence } from '../../hooks/counting/useCountSequence';
+import { useItemSave, type SaveDestination } from '../../hooks/counting/useItemSave';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import type { CountOperation } from '../../services/counting/saveCountedQuantity';
+import { CountEditKindDialog } from '../erp/CountEditKindDialog';
+import { IconButton } from '../ui/IconButton';
+import { ScreenFooter } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
+import { EntryBanner } from './EntryBanner';
+import { HistoryButton } from './HistoryButton';
+import { ItemActions } from './ItemActions';
+import { ItemHeading } from './ItemHeading';
+import { Keypad } from './Keypad';
+import { QuickActions } from './QuickActions';
+import { SaveButtons, SaveChoiceButtons } from './SaveButtons';
+import { UndoBar } from './UndoBar';
+
+interface ItemCounterProps {
+  session: CountSession;
+  storedItem: Item;
+  sequence: CountSequence;
+}
+
+/** The editable Item Detail. It holds the unsaved input of one item, so it needs that item's id as its key. */
+export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const gap = useIsShortScreen() ? SPACING.sm : SPACING.md;
+  const { requestSave, isSaving, isSaved, submittedItem, deferredRequest, cancelDeferredRequest } = useItemSave(
+    sequence.continueAfterSave,
+  );
+  // While the screen closes, the saved item would turn the typed number into an offer to add it again.
+  const item = submittedItem ?? storedItem;
+  const form = useCountForm(item);
+  const isBlind = isExpectedHidden(session);
+
+  function saveOperation(operation: CountOperation | null, destination: SaveDestination): void {
+    requestSave({ item, operation, annotation: form.annotation, destination });
+  }
+
+  function saveEntry(type: 'add' | 'replace', destination: SaveDestination): void {
+    form.submitForm((quantity) => saveOperation(quantity === null ? null : { type, quantity }, destination));
+  }
+
+  function handleEnterKey(): void {
+    if (form.isDirty && !form.saveChoice) saveEntry('replace', 'next');
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={item.recountRequestedAt === null ? t('itemDetail.title') : t('itemDetail.recountTitle')}
+        action={<HistoryButton item={item} />}
+      >
+        {sequence.lastChange && (
+          <UndoBar
+            savedChange={sequence.lastChange}
+            onUndo={() => sequence.undoLastChange({ shouldReopenItem: !form.isDirty })}
+          />
+        )}
+      </ScreenHeader>
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="always" style={styles.details}>
+        <View style={{ gap }}>
+          <ItemHeading
+            item={item}
+            action={
+              item.origin === 'manual' && (
+                <IconButton
+                  variant="plain"
+                  icon="edit-2"
+                  disabled={form.isDirty}
+                  label={t('countList.form.editTitle')}
+                  onPress={() => navigation.navigate('EditItem', { itemId: item.id })}
+                />
+              )
+            }
+          />
+          <EntryBanner item={item} form={form} isExpectedHidden={isBlind} onSubmit={handleEnterKey} />
+          <QuickActions expectedQty={isBlind ? null : item.expectedQty} onAction={form.editEntry} />
+        </View>
+        <ItemActions
+          session={session}
+          item={item}
+          form={form}
+          onReset={() => saveOperation({ type: 'reset' }, 'back')}
+        />
+      </ScrollView>
+      <Keypad onAction={form.editEntry} />
+      <ScreenFooter>
+        {form.saveChoice ? (
+          <SaveChoiceButtons choice={form.saveChoice} onSelect={(type) => saveEntry(type, 'back')} />
+        ) : (
+          <SaveButtons
+            hasChanges={form.isDirty}
+            hasList={sequence.hasList}
+            onSave={(destination) => saveEntry('replace', destination)}
+            onSkip={() => sequence.skipItem(item)}
+          />
+        )}
+      </ScreenFooter>
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.isDirty && !isSaved}
+        isSaving={isSaving}
+        message={t('itemDetail.unsaved', { name: item.name })}
+      />
+      {deferredRequest && (
+        <CountEditKindDialog
+          onSelect={(editKind) => requestSave({ ...deferredRequest, editKind })}
+          onCancel={cancelDeferredRequest}
+        />
+      )}
+    </>
+  );
+}
+
+// Only the details scroll, so the keypad and the save buttons stay visible at any text size.
+const styles = StyleSheet.create({ details: { flexGrow: 0, flexShrink: 1 } });

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { TEXT_VARIANTS } from '../../constants/theme';
+import type { Quantity } from '../../domain/quantity';
+import { hasOperator } from '../../domain/quantityInput';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { getFigureVariant } from './figureVariant';
+
+interface QuantityInputProps {
+  text: string;
+  /** The value of `text`, or the stored count while `text` is empty. */
+  quantity: Quantity | null;
+  caption: string;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+/**
+ * Shows what the keypad types, and accepts pasted text and a hardware keyboard without opening the system keyboard.
+ * The input is the large figure itself. For a sum it moves below the result, and stays mounted to keep its focus.
+ */
+export function QuantityInput({ text, quantity, caption, onChangeText, onSubmit }: QuantityInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const figureText = useFormatters().formatQuantity(quantity);
+  const isSum = hasOperator(text);
+  // A lineHeight misaligns the text of a single-line TextInput on iOS.
+  const { fontFamily, fontSize } = TEXT_VARIANTS[isSum ? 'body' : getFigureVariant(text || figureText)];
+  return (
+    <>
+      {isSum && (
+        <View style={styles.figure}>
+          <AppText aria-live="polite" variant={getFigureVariant(figureText)} numberOfLines={1} adjustsFontSizeToFit>
+            {figureText}
+          </AppText>
+        </View>
+      )}
+      <TextInput
+        aria-label={t('itemDetail.quantityLabel')}
+        autoFocus
+        autoCorrect={false}
+        inputMode="none"
+        submitBehavior="submit"
+        maxFontSizeMultiplier={isSum ? 1.5 : 1}
+        placeholder={figureText}
+        placeholderTextColor={quantity === null ? colors.textSecondary : colors.text}
+        selectionColor={colors.primary}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        style={[styles.input, isSum ? styles.caption : styles.figure, { fontFamily, fontSize }]}
+      />
+      {!isSum && (
+        <AppText variant="secondary" numberOfLines={1} style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  input: { padding: 0, includeFontPadding: false, outlineStyle: 'solid', outlineWidth: 0, color: colors.text },
+  figure: { height: 56, justifyContent: 'center' },
+  caption: { minHeight: 20, color: colors.textSecondary },
+}));
