@@ -1,4 +1,5 @@
 import type { LocationTotals, StatusTotals } from '../domain/summary';
+import { getSortKey } from '../domain/text';
 import { COUNT_STATUSES } from '../domain/variance';
 import type { SqlReader } from './database';
 
@@ -13,6 +14,18 @@ export async function getSessionTotals(reader: SqlReader, sessionId: string): Pr
   const totals = await reader.getFirst<StatusTotals>(
     `SELECT ${TOTALS_SELECT_LIST} FROM sessionTotals WHERE sessionId = ? GROUP BY sessionId`,
     [sessionId],
+  );
+  return totals ?? EMPTY_TOTALS;
+}
+
+export async function getLocationTotals(
+  reader: SqlReader,
+  sessionId: string,
+  locationName: string | null,
+): Promise<StatusTotals> {
+  const totals = await reader.getFirst<StatusTotals>(
+    `SELECT ${TOTALS_SELECT_LIST} FROM locationTotals WHERE sessionId = ? AND locationKey = ? AND locationName = ?`,
+    [sessionId, getSortKey(locationName ?? ''), locationName ?? ''],
   );
   return totals ?? EMPTY_TOTALS;
 }

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AddItemScreen } from '../screens/count/AddItemScreen';
+import { EditItemScreen } from '../screens/count/EditItemScreen';
+import { ItemDetailScreen } from '../screens/count/ItemDetailScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ReportPreviewScreen } from '../screens/reports/ReportPreviewScreen';
 import { VarianceScreen } from '../screens/reports/VarianceScreen';
@@ -16,6 +19,9 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="AddItem" component={AddItemScreen} />
+      <Stack.Screen name="EditItem" component={EditItemScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />

@@ -12,7 +12,7 @@ import { Chip } from '../ui/Chip';
 interface ItemFilterChipsProps {
   session: CountSession;
   totals: StatusTotals | undefined;
-  selectedFilter: ItemFilter;
+  selectedFilter: ItemFilter | null;
   onSelect: (filter: StandardFilter) => void;
 }
 

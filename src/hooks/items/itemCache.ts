@@ -17,6 +17,12 @@ export function updateCachedItem(queryClient: QueryClient, savedItem: Item): voi
   void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
 }
 
+/** For a removed item. Its own query is left alone, because reading it again would fail while its screen closes. */
+export function invalidateItemLists(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: ITEM_LISTS_KEY });
+  void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
+}
+
 function updateCachedList(queryClient: QueryClient, queryKey: QueryKey, savedItem: Item): void {
   // getItemListKey builds every key that has this prefix.
   const query = queryKey[ITEM_LISTS_KEY.length] as ItemListQuery;

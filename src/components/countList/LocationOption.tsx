@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { getCompletionPercent, getItemCount, type StatusTotals } from '../../domain/summary';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+
+interface LocationOptionProps {
+  name: string;
+  totals: StatusTotals;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function LocationOption({ name, totals, isSelected, onPress }: LocationOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const progressText = t('sessions.progress', {
+    counted: getItemCount(totals, 'counted'),
+    count: getItemCount(totals, 'all'),
+  });
+  return (
+    <Card
+      role="radio"
+      aria-label={`${name}, ${progressText}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <View style={styles.texts}>
+        {isSelected && <Icon name="check" size={16} color="brand" />}
+        <AppText variant="bodyStrong" style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="secondary" color="neutral" align="right" style={styles.progress}>
+          {progressText}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={name}
+        height={6}
+        tone={totals.pending === 0 ? 'green' : 'brand'}
+        fraction={getCompletionPercent(totals) / 100}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  option: { gap: SPACING.sm, marginBottom: SPACING.sm, paddingVertical: SPACING.md },
+  selected: { borderColor: colors.primary },
+  texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flex: 1 },
+  progress: { maxWidth: '60%' },
+}));
