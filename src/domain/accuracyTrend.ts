@@ -1,8 +1,8 @@
-import type { SessionSummary } from './sessionSummary';
-import { getAccuracyPercent } from './summary';
+import type { CountSession } from './session';
+import { getAccuracyPercent, type StatusTotals } from './summary';
 import type { Timestamp } from './time';
 
-export const MAX_TREND_POINT_COUNT = 6;
+const MAX_TREND_POINT_COUNT = 6;
 
 export interface AccuracyPoint {
   sessionId: string;
@@ -11,8 +11,13 @@ export interface AccuracyPoint {
   accuracyPercent: number;
 }
 
+interface TrendSource {
+  session: Pick<CountSession, 'id' | 'name' | 'completedAt'>;
+  totals: StatusTotals;
+}
+
 /** Returns the latest finished sessions that have counts, oldest first. `summaries` must be newest first. */
-export function getAccuracyTrend(summaries: readonly SessionSummary[]): AccuracyPoint[] {
+export function getAccuracyTrend(summaries: readonly TrendSource[]): AccuracyPoint[] {
   const points = summaries.flatMap(({ session, totals }): AccuracyPoint[] => {
     const accuracyPercent = getAccuracyPercent(totals);
     if (session.completedAt === null || accuracyPercent === null) return [];

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { Item } from '../../domain/item';
 import type { ItemListQuery } from '../../domain/itemList';
+import { joinDetails } from '../../domain/itemText';
 import { useStatusBadge } from '../../hooks/items/useStatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
@@ -22,7 +23,7 @@ export function ActionItemRow({ item, icon }: { item: Item; icon: IconName }): R
   const badge = useStatusBadge(item, false);
   const isPending = item.countedQty === null;
   const subtitle = isPending
-    ? [item.sku, item.locationName].filter(Boolean).join(' · ')
+    ? joinDetails([item.sku, item.locationName])
     : t('dashboard.actions.quantities', {
         counted: formatQuantity(item.countedQty),
         expected: formatQuantity(item.expectedQty),
@@ -41,7 +42,7 @@ export function ActionItemRow({ item, icon }: { item: Item; icon: IconName }): R
           {item.name}
         </AppText>
         <View style={styles.details}>
-          <AppText variant="secondary" color="neutral" numberOfLines={2}>
+          <AppText variant="secondary" color="neutral" numberOfLines={2} style={styles.subtitle}>
             {subtitle}
           </AppText>
           <Badge {...badge} />
@@ -59,12 +60,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  subtitle: { flexGrow: 1, flexBasis: 120 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.xs,
   },
 });

@@ -32,7 +32,9 @@ export function AnalyticsLockCard({ title, message, buttonLabel }: AnalyticsLock
       </AppText>
       <AppText variant="secondary">{message}</AppText>
       <Button
+        variant="secondary"
         isCompact
+        trailingIcon="arrow-right"
         label={buttonLabel}
         onPress={() => navigation.navigate('Paywall', { feature: 'analytics' })}
         style={styles.button}

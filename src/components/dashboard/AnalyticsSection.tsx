@@ -7,6 +7,7 @@ import type { SessionSummary } from '../../domain/sessionSummary';
 import { useIsPremium } from '../../hooks/premium/usePremiumGate';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { ValueCard } from '../value/ValueCard';
 import { ActionList } from './ActionList';
 import { AnalyticsLockCard } from './AnalyticsLockCard';
 import { SeverityChart } from './SeverityChart';
@@ -17,6 +18,7 @@ export function AnalyticsSection({ session, totals }: SessionSummary): ReactElem
   return (
     <>
       {!isExpectedHidden(session) && <SeverityChart totals={totals} />}
+      <ValueCard session={session} />
       {!isReadOnly(session) && <ActionList session={session} totals={totals} />}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { IllustratedMessage } from '../sessions/IllustratedMessage';
 import { ImportButtons } from '../sessions/ImportButtons';
@@ -12,22 +13,28 @@ const STEPS = [
   { name: 'share', icon: 'share' },
 ] as const;
 
+// In a shorter window, the steps would push the import buttons behind the tab bar.
+const MIN_WINDOW_HEIGHT_FOR_STEPS = 740;
+
 /** The guidance that the Dashboard shows while no session exists. */
 export function EmptyDashboard(): ReactElement {
   const { t } = useTranslation();
+  const areStepsShown = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STEPS;
   return (
     <>
       <IllustratedMessage title={t('dashboard.empty.title')} message={t('dashboard.empty.message')} />
-      <ListGroup>
-        {STEPS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`dashboard.empty.steps.${name}.title`)}
-            subtitle={t(`dashboard.empty.steps.${name}.subtitle`)}
-          />
-        ))}
-      </ListGroup>
+      {areStepsShown && (
+        <ListGroup>
+          {STEPS.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`dashboard.empty.steps.${name}.title`)}
+              subtitle={t(`dashboard.empty.steps.${name}.subtitle`)}
+            />
+          ))}
+        </ListGroup>
+      )}
       <ImportButtons />
     </>
   );

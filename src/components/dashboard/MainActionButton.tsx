@@ -32,7 +32,7 @@ export function MainActionButton({ session, totals }: SessionSummary): ReactElem
 
   /** Keeps the location and order that the counter has selected. */
   function openPendingItems(): void {
-    updateCountListView({ filter: 'pending', searchText: undefined });
+    updateCountListView({ filter: 'pending', searchText: undefined, isRecountOnly: undefined });
     navigation.navigate('Tabs', { screen: 'Count' });
   }
 

@@ -41,7 +41,8 @@ export function NextSteps({ session, totals }: SessionSummary): ReactElement {
             onPress={() => setPromptedAction('archive')}
           />
         )}
-        {isActionAvailable(session, 'countAgain') && (
+        {/* An archived session has this action in its banner. */}
+        {!isReadOnly(session) && isActionAvailable(session, 'countAgain') && (
           <ListRow
             icon="repeat"
             title={t('sessions.countAgain.label')}

@@ -15,7 +15,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 const SEVERITIES: readonly Severity[] = ['green', 'yellow', 'orange', 'red'];
 const BAR_HEIGHT = 18;
 // The text columns have fixed widths so that the bars align. These are the widths at the default text size.
-const LABEL_WIDTH = 68;
+const LABEL_WIDTH = 72;
 const ITEM_COUNT_WIDTH = 48;
 
 /** Each bar is the share of the counted items that has its severity. */

@@ -13,7 +13,7 @@ interface ActionRow extends Pick<ListRowProps, 'icon' | 'tone' | 'titleColor'> {
 
 const ACTION_ROWS: readonly ActionRow[] = [
   { action: 'enableBlindMode', icon: 'eye-off' },
-  { action: 'finish', icon: 'flag' },
+  { action: 'finish', icon: 'check-square' },
   { action: 'countAgain', icon: 'repeat' },
   { action: 'rename', icon: 'edit-2' },
   { action: 'archive', icon: 'archive' },

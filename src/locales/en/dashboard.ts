@@ -39,7 +39,7 @@ export const dashboard = {
     critical: 'Critical',
   },
   blindNotice: 'This is a blind count. The results stay hidden until you finish.',
-  blindOffer: { title: 'Count blind?', description: 'Hide expected quantities before you start' },
+  blindOffer: { title: 'Count blind?', description: 'Hide the expected quantities' },
   archivedNotice: "This count is archived. You can view and share it, but it can't be changed.",
   chart: {
     title: 'Variance by severity',
@@ -51,7 +51,7 @@ export const dashboard = {
   },
   actions: {
     title: 'Needs attention',
-    quantities: 'Counted {{counted}} of {{expected}}',
+    quantities: 'Expected {{expected}}, found {{counted}}',
     critical: {
       more_one: '{{count, number}} more critical item',
       more_other: '{{count, number}} more critical items',

@@ -28,7 +28,7 @@ export const sessions = {
     combine: 'Combine counts from another phone',
   },
   name: { label: 'Name', required: 'Give this count a name.', default: 'Count {{date}}' },
-  createEmpty: { label: 'Start an empty count', message: 'Add products as you find them, or import them later.' },
+  createEmpty: { label: 'Start an empty count', message: 'Add products as you find them.' },
   countAgain: {
     label: 'Count again',
     description: 'Start the next count from this one',
@@ -37,7 +37,7 @@ export const sessions = {
   rename: { label: 'Rename', title: 'Rename count' },
   enableBlindMode: {
     label: 'Blind count',
-    description: 'Hides expected quantities until you finish',
+    description: 'Hide the expected quantities',
     title: 'Make this a blind count?',
     message:
       "Expected quantities and variances are hidden, so people count what they see. It can't be switched off until you finish the count.",
@@ -50,9 +50,9 @@ export const sessions = {
     complete: 'Nothing is left to count.',
     pending_one: "{{count, number}} item hasn't been counted. What should happen to it?",
     pending_other: "{{count, number}} items haven't been counted. What should happen to them?",
-    leaveUncounted: { label: 'Leave uncounted', description: 'For when you counted only part of the stock' },
-    countAsZero: { label: 'Count as 0', description: "For when anything you didn't find is gone" },
-    notice: 'You can still correct counts or resume counting afterwards.',
+    leaveUncounted: { label: 'Leave uncounted', description: 'If you counted only part of the stock' },
+    countAsZero: { label: 'Count as 0', description: "If anything you didn't find is gone" },
+    notice: 'You can still correct counts or resume later.',
     blindNotice: "Finishing reveals the expected quantities. They can't be hidden again.",
     confirm: 'Finish and review',
     success: 'Count finished and ready to review',
@@ -67,7 +67,7 @@ export const sessions = {
   },
   archive: {
     label: 'Archive',
-    description: 'Lock the results and move them to History',
+    description: 'Lock the results in History',
     title: 'Archive this count?',
     message: "“{{name}}” moves to History. You can view it and share reports, but it can't be changed again.",
     pending_one: '{{count, number}} item stays uncounted.',

@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useSessionNameForm } from '../../../hooks/sessions/useSessionNameForm';
 import { Button } from '../../ui/Button';
+import { DiscardChangesDialog } from '../../ui/DiscardChangesDialog';
 import { FormField } from '../../ui/FormField';
 import { Sheet } from '../../ui/Sheet';
 
@@ -34,7 +36,15 @@ export function SessionNameSheet({
 }: SessionNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useSessionNameForm(initialName);
-  const isBusy = formState.isSubmitting || isSaving;
+  const { isDirty, isSubmitting } = formState;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isBusy = isSubmitting || isSaving;
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (isDirty && !isBusy) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   function submitName(): void {
     if (!isBusy) void handleSubmit(({ name }) => onSubmit(name))();
@@ -45,7 +55,7 @@ export function SessionNameSheet({
       title={title}
       subtitle={subtitle}
       footer={<Button label={submitLabel} isLoading={isBusy} onPress={submitName} />}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <FormField
         control={control}
@@ -58,6 +68,9 @@ export function SessionNameSheet({
         onSubmitEditing={children ? undefined : submitName}
       />
       {children}
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
     </Sheet>
   );
 }
