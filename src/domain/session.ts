@@ -26,11 +26,11 @@ export function isReadOnly(session: CountSession): boolean {
   return session.status === 'archived';
 }
 
-export function isFinished(session: CountSession): boolean {
+export function isFinished(session: Pick<CountSession, 'status'>): boolean {
   return session.status === 'review' || session.status === 'archived';
 }
 
 /** While this is true, nothing may reveal `expectedQty` or a value derived from it. */
-export function isExpectedHidden(session: CountSession): boolean {
+export function isExpectedHidden(session: Pick<CountSession, 'countMode' | 'status'>): boolean {
   return session.countMode === 'blind' && !isFinished(session);
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AddItemScreen } from '../screens/count/AddItemScreen';
 import { EditItemScreen } from '../screens/count/EditItemScreen';
 import { ItemDetailScreen } from '../screens/count/ItemDetailScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ReportPreviewScreen } from '../screens/reports/ReportPreviewScreen';
 import { VarianceScreen } from '../screens/reports/VarianceScreen';
@@ -22,6 +23,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="AddItem" component={AddItemScreen} />
       <Stack.Screen name="EditItem" component={EditItemScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />

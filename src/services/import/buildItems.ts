@@ -69,7 +69,7 @@ function createIssueReporter(row: ProductRow, fixCodes: readonly FixCode[], issu
   return (code, { cellText = '', isFixable = true } = {}) => {
     const isFixed = isFixable && fixCodes.some((fixCode) => fixCode === code);
     const rowLabel = [row.sku, row.name].filter(Boolean).join(' · ');
-    issues.push({ code, rowNumber: row.rowNumber, rowLabel, cellText, isFixed });
+    issues.push({ code, rowNumber: row.rowNumber, rowLabel, cellText, isFixable, isFixed });
     return isFixed;
   };
 }

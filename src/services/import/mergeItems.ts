@@ -1,5 +1,4 @@
 import { splitIntoBatches } from '../../database/bulkWrites';
-import type { SqlReader } from '../../database/database';
 import { updateItems } from '../../database/items';
 import { getWritableSession, updateSession } from '../../database/sessions';
 import { throwIfCancelled } from '../../domain/errors';
@@ -18,12 +17,7 @@ export interface MergePlan {
   changedItems: Item[];
 }
 
-export async function planMerge(
-  reader: SqlReader,
-  sessionId: string,
-  incomingItems: readonly ImportItem[],
-): Promise<MergePlan> {
-  const storedItems = await listSessionItems(reader, sessionId);
+export function planMerge(storedItems: readonly Item[], incomingItems: readonly ImportItem[]): MergePlan {
   const matches = matchItems(storedItems, incomingItems, [
     ...STOCK_KEY_FUNCTIONS,
     ...listSkuKeyFunctions(storedItems, incomingItems),
@@ -49,7 +43,7 @@ export function mergeItems(
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const session = await getWritableSession(transaction, sessionId);
-    const { newItems, changedItems } = await planMerge(transaction, sessionId, incomingItems);
+    const { newItems, changedItems } = planMerge(await listSessionItems(transaction, sessionId), incomingItems);
     const writes = [
       ...splitIntoBatches(changedItems).map((batch) => () => updateItems(transaction, batch, ['name', 'expectedQty'])),
       ...splitIntoBatches(newItems).map((batch) => () => appendItems(transaction, context, sessionId, batch)),

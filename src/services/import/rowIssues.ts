@@ -36,6 +36,8 @@ export interface RowIssue {
   rowLabel: string;
   /** The text of the cell that has the issue, if the cause does not imply it. */
   cellText: string;
+  /** False when the fix for `code`, if it has one, cannot apply to this row. */
+  isFixable: boolean;
   isFixed: boolean;
 }
 

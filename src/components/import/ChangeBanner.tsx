@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+interface ChangeBannerProps {
+  figures: readonly { label: string; count: number }[];
+  message: string;
+}
+
+/** What confirming will change in an existing session. */
+export function ChangeBanner({ figures, message }: ChangeBannerProps): ReactElement {
+  const { formatInteger } = useFormatters();
+  return (
+    <Card variant="banner" style={styles.banner}>
+      <View style={styles.figures}>
+        {figures.map(({ label, count }) => (
+          <View key={label} accessible aria-label={`${label}: ${formatInteger(count)}`} style={styles.figure}>
+            <AppText variant="overline" color="neutral">
+              {label}
+            </AppText>
+            <AppText variant="headline">{formatInteger(count)}</AppText>
+          </View>
+        ))}
+      </View>
+      <AppText variant="secondary" color="neutral">
+        {message}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: SPACING.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  figure: { flexGrow: 1, minWidth: '30%' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { IMPORT_FIELDS, listFieldHeaders } from '../../domain/importMapping';
+import type { ImportPreviewState } from '../../hooks/import/useImportPreview';
+import { useMappingSheet } from '../../hooks/import/useMappingSheet';
+import { AppText } from '../ui/AppText';
+import { ListGroup } from '../ui/ListGroup';
+import { SectionHeader } from '../ui/SectionHeader';
+import { MappingSheet } from './MappingSheet';
+import { QuantityColumnNotice } from './QuantityColumnNotice';
+
+export interface PreviewSectionProps {
+  preview: ImportPreviewState;
+  isExpectedHidden: boolean;
+}
+
+/** Shows which header became which field. */
+export function ColumnsSection(props: PreviewSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { isOpen, isLocked, openSheet, closeSheet } = useMappingSheet();
+  return (
+    <>
+      <SectionHeader
+        title={t('importer.columns.title')}
+        action={{ label: t('importer.columns.map'), icon: isLocked ? 'lock' : undefined, onPress: openSheet }}
+      />
+      <ListGroup>
+        {IMPORT_FIELDS.map((field) => {
+          const headers = listFieldHeaders(props.preview.mapping, field);
+          const label = t(`importer.fields.${field}`);
+          const value =
+            headers.length > 1 ? t('importer.columns.locationColumns', { count: headers.length }) : headers[0];
+          return (
+            value !== undefined && (
+              <View key={field} accessible aria-label={`${label}: ${value}`} style={styles.row}>
+                <AppText color="neutral">{label}</AppText>
+                <AppText variant="bodyStrong" align="right" style={styles.header}>
+                  {value}
+                </AppText>
+              </View>
+            )
+          );
+        })}
+      </ListGroup>
+      <QuantityColumnNotice {...props} />
+      {isOpen && <MappingSheet {...props} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  header: { flex: 1 },
+});
