@@ -185,6 +185,8 @@ export const importer = {
     otherHeaders: 'Made for a file with other headings',
     suggestion: 'Your mapping “{{name}}” fits this file.',
     useSuggestion: 'Use it',
+    load: 'Load',
+    loadLabel: 'Load {{name}}',
     deleteLabel: 'Delete {{name}}',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Counts that were imported with this mapping are not affected.',
