@@ -22,6 +22,13 @@ export async function getItem(reader: SqlReader, itemId: string): Promise<Item> 
   return item;
 }
 
+export function listItemsByIds(reader: SqlReader, itemIds: readonly string[]): Promise<Item[]> {
+  return reader.getAll(
+    `SELECT ${ITEM_SELECT_LIST} FROM items WHERE id IN (SELECT value FROM json_each(?)) ORDER BY position`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
 /** Ignores case and accents. A SKU can occur in several locations, and ERP products can share one. */
 export function listItemsBySku(reader: SqlReader, sessionId: string, sku: string): Promise<Item[]> {
   return reader.getAll(`SELECT ${ITEM_SELECT_LIST} FROM items WHERE sessionId = ? AND skuKey = ? ORDER BY position`, [

@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy';
 import { QUANTITY_DECIMAL_COUNT, toQuantity, type Quantity } from './quantity';
 import type { UploadRestriction } from './syncState';
 
@@ -18,8 +19,15 @@ export interface Quant extends StockReference {
   draftQty: Quantity | null;
 }
 
+export type QuantLookup = (reference: StockReference) => Quant[];
+
 export function getStockKey({ erpProductId, erpLocationId }: StockReference): string {
   return `${erpProductId}:${erpLocationId}`;
+}
+
+export function createQuantLookup(quants: readonly Quant[]): QuantLookup {
+  const quantsByKey = groupBy(quants, getStockKey);
+  return (reference) => quantsByKey.get(getStockKey(reference)) ?? [];
 }
 
 export function sumQuants(quants: readonly Quant[]): Quantity {

@@ -76,11 +76,6 @@ export function hasMovementOffset(item: ErpFields): boolean {
   return item.movementOffsetQty !== 0;
 }
 
-/** Returns the quantities that a draft from this app can have in the ERP. */
-export function listPossibleDrafts({ draftQty, unconfirmedQty }: ErpFields): Quantity[] {
-  return [draftQty, unconfirmedQty].filter((quantity) => quantity !== null);
-}
-
 /** A changed count needs uploading again. A reset dequeues the item, or queues the removal of its draft. */
 export function getErpChangesAfterCount(
   item: ErpFields & { countedQty: Quantity | null },

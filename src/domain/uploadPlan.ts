@@ -17,7 +17,9 @@ export type CountedErpItem = ErpItem & { countedQty: Quantity };
 
 export type ConflictItem = CountedErpItem & { conflictQty: Quantity };
 
-export type ConflictResolution = 'keep_count' | 'keep_difference' | 'recount';
+export type ConflictResolution = 'keep_count' | 'keep_difference';
+
+export type FailureAction = 'retry' | 'review' | 'recount';
 
 export type ExclusionReason = UploadRestriction | 'not_in_erp';
 
@@ -42,6 +44,11 @@ export function isConflictItem(item: Item): item is ConflictItem {
   return isCountedErpItem(item) && item.syncFailureReason === 'stock_moved' && item.conflictQty !== null;
 }
 
+export function getFailureAction(item: Item): FailureAction {
+  if (isConflictItem(item)) return 'review';
+  return item.syncFailureReason === 'negative_target' ? 'recount' : 'retry';
+}
+
 /** Returns why an item of an ERP session is never uploaded, or `null` if it can be. */
 export function getExclusionReason(item: Item): ExclusionReason | null {
   return isErpItem(item) ? item.uploadRestriction : 'not_in_erp';
@@ -54,6 +61,11 @@ export function getTargetQuantity(item: CountedErpItem, decimalCount: number): Q
 /** Returns the `movementOffsetQty` that keeps the counted difference on top of the ERP's current quantity. */
 export function getOffsetKeepingDifference(item: ConflictItem): Quantity {
   return item.movementOffsetQty + item.conflictQty - item.baselineQty;
+}
+
+/** Returns the draft of `quant` if it has a quantity that this app sent for `item`. */
+export function getOwnDraft(item: Item, quant: Quant | null): Quantity | null {
+  return quant && [item.draftQty, item.unconfirmedQty].includes(quant.draftQty) ? quant.draftQty : null;
 }
 
 /** Compares an item with the ERP's current rows. Returns the reason instead of a plan if no write can be correct. */

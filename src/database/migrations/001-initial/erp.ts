@@ -5,7 +5,15 @@ export const ERP_SCHEMA = `
     url TEXT NOT NULL,
     database TEXT NOT NULL,
     login TEXT NOT NULL,
-    uid INTEGER,
-    lastTestAt INTEGER
+    uid INTEGER NOT NULL,
+    majorVersion INTEGER NOT NULL,
+    canApply INTEGER NOT NULL,
+    lastTestAt INTEGER NOT NULL
   ) STRICT;
+
+  -- The columns after position let the sync summary run without reading the table.
+  CREATE INDEX itemsBySyncState ON items (
+    sessionId, syncState, position,
+    syncMode, syncFailureReason, uploadRestriction, countedQty, movementOffsetQty, baselineQty
+  ) WHERE baselineQty IS NOT NULL;
 `;

@@ -1,0 +1,92 @@
+import type { ErpProduct } from '../../../api/products';
+import { getUploadRestriction, sumQuants, type StockReference } from '../../../domain/erpStock';
+import { AppError } from '../../../domain/errors';
+import { groupBy } from '../../../domain/groupBy';
+import type { Item, LinkedBarcode } from '../../../domain/item';
+import { getSortKey } from '../../../domain/text';
+import { MAX_ROW_COUNT } from '../../spreadsheet/limits';
+import type { ErpSnapshot, LocationStock } from './fetchSnapshot';
+
+/** `stocked` imports a product only at the locations where it has stock. */
+export type ProductScope = 'all' | 'stocked';
+
+export const IMPORTED_FIELDS = [
+  'sku',
+  'name',
+  'barcode',
+  'unit',
+  'locationName',
+  'unitCost',
+  'expectedQty',
+  'baselineQty',
+  'uploadRestriction',
+] as const;
+
+export type ImportedItem = Pick<Item, (typeof IMPORTED_FIELDS)[number]> & StockReference;
+
+export function assertItemLimit(itemCount: number, scope: ProductScope): void {
+  if (itemCount <= MAX_ROW_COUNT) return;
+  throw new AppError(
+    scope === 'all' ? 'erp_too_many_items' : 'erp_too_many_stocked_items',
+    `itemCount=${itemCount} exceeds ${MAX_ROW_COUNT} with scope=${scope}`,
+    { parameters: { itemCount, maxItemCount: MAX_ROW_COUNT } },
+  );
+}
+
+/** Returns the items by location and then by name. The limit is checked first, because there can be millions. */
+export function buildItems(snapshot: ErpSnapshot, scope: ProductScope): ImportedItem[] {
+  const selections = snapshot.stocks.map((stock) => {
+    const stockedProducts = listStockedProducts(stock);
+    const archivedProducts = stockedProducts.filter((product) => product.isArchived);
+    return {
+      stock,
+      productLists: scope === 'all' ? [stock.catalog.activeProducts, archivedProducts] : [stockedProducts],
+    };
+  });
+  const productLists = selections.flatMap((selection) => selection.productLists);
+  const itemCount = productLists.reduce((sum, products) => sum + products.length, 0);
+  assertItemLimit(itemCount, scope);
+
+  return selections.flatMap(({ stock, productLists }) =>
+    sortByName(productLists.flat()).map((product) => buildItem(snapshot, stock, product)),
+  );
+}
+
+export function buildItem(snapshot: ErpSnapshot, stock: LocationStock, product: ErpProduct): ImportedItem {
+  const quants = stock.quantsByProductId.get(product.id) ?? [];
+  const baselineQty = sumQuants(quants);
+  const isSessionCurrency = snapshot.currencyCode !== null && stock.catalog.currencyCode === snapshot.currencyCode;
+  return {
+    erpProductId: product.id,
+    erpLocationId: stock.location.id,
+    sku: product.sku,
+    name: product.name,
+    barcode: product.barcode,
+    unit: product.unit.label,
+    locationName: stock.location.name,
+    unitCost: isSessionCurrency ? product.unitCost : null,
+    expectedQty: Math.max(baselineQty, 0),
+    baselineQty,
+    uploadRestriction: getUploadRestriction(product.isTracked, quants),
+  };
+}
+
+export function buildPackBarcodes(snapshot: ErpSnapshot, items: readonly Item[]): LinkedBarcode[] {
+  const packagingsByProductId = groupBy(snapshot.packagings, (packaging) => packaging.productId);
+  return items.flatMap(({ id: itemId, erpProductId }) =>
+    (packagingsByProductId.get(erpProductId) ?? []).map(({ barcode, packQty }) => ({ itemId, barcode, packQty })),
+  );
+}
+
+function listStockedProducts({ catalog, quantsByProductId }: LocationStock): ErpProduct[] {
+  return [...quantsByProductId]
+    .filter(([, quants]) => quants.some((quant) => quant.units !== 0))
+    .flatMap(([productId]) => catalog.productsById.get(productId) ?? []);
+}
+
+function sortByName(products: readonly ErpProduct[]): ErpProduct[] {
+  return products
+    .map((product) => ({ product, sortKey: getSortKey(`${product.name}\t${product.id}`) }))
+    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+    .map(({ product }) => product);
+}

@@ -1,0 +1,70 @@
+import { ERP_COLUMNS } from '../../database/itemColumns';
+import { getItem, updateItems } from '../../database/items';
+import { getWritableSession } from '../../database/sessions';
+import type { Transaction } from '../../database/database';
+import { queueCountedItems, queueFailedItems } from '../../database/syncQueue';
+import { AppError } from '../../domain/errors';
+import type { Item } from '../../domain/item';
+import { NO_FAILURE, type SyncMode } from '../../domain/syncState';
+import { getOffsetKeepingDifference, isConflictItem, type ConflictResolution } from '../../domain/uploadPlan';
+import type { ServiceContext } from '../context';
+import { writeCount } from '../counting/writeCounts';
+
+export type SyncRequest =
+  | { type: 'sync' }
+  | { type: 'upload'; mode: SyncMode }
+  /** `itemId: null` retries every failed item. */
+  | { type: 'retry'; itemId: string | null }
+  | { type: 'resolve'; itemId: string; resolution: ConflictResolution };
+
+/** Queues the items of `request` without using the network. Resolves to the ids to send, or `null` for the whole queue. */
+export function queueItems(
+  { database }: Pick<ServiceContext, 'database'>,
+  sessionId: string,
+  request: SyncRequest,
+): Promise<string[] | null> {
+  return database.runTransaction(async (transaction) => {
+    await getWritableSession(transaction, sessionId);
+    switch (request.type) {
+      case 'sync':
+        return null;
+      case 'upload':
+        await queueCountedItems(transaction, sessionId, request.mode);
+        return null;
+      case 'retry':
+        return queueFailedItems(transaction, sessionId, request.itemId);
+      case 'resolve':
+        await queueResolvedItem(transaction, request.itemId, request.resolution);
+        return [request.itemId];
+    }
+  });
+}
+
+async function queueResolvedItem(
+  transaction: Transaction,
+  itemId: string,
+  resolution: ConflictResolution,
+): Promise<void> {
+  const item = await getItem(transaction, itemId);
+  if (!isConflictItem(item)) throw new AppError('erp_conflict_outdated', `itemId=${itemId} has no conflict`);
+  const resolvedItem: Item = {
+    ...item,
+    ...NO_FAILURE,
+    syncState: 'queued',
+    baselineQty: item.conflictQty,
+    movementOffsetQty: resolution === 'keep_difference' ? getOffsetKeepingDifference(item) : 0,
+  };
+  await updateItems(transaction, [resolvedItem], ERP_COLUMNS);
+}
+
+/**
+ * Accepts the ERP's current quantity as the baseline and resets the item to pending.
+ * The old count stays in the history only: against the new baseline, uploading it would overwrite the movement.
+ */
+export function resetForRecount(context: ServiceContext, itemId: string): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const item = await getItem(transaction, itemId);
+    const baselineQty = item.conflictQty ?? item.baselineQty;
+    await writeCount(transaction, context, { item: { ...item, baselineQty }, newQty: null, method: 'manual' });
+  });
+}

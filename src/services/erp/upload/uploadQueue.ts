@@ -1,0 +1,96 @@
+import { fetchLocations } from '../../../api/locations';
+import type { OdooClient } from '../../../api/odooClient';
+import { splitIntoBatches } from '../../../database/bulkWrites';
+import { listItemsByIds } from '../../../database/items';
+import { getSession, getWritableSession, updateSession } from '../../../database/sessions';
+import { listQueueEntries } from '../../../database/syncQueue';
+import { groupBy } from '../../../domain/groupBy';
+import type { Item } from '../../../domain/item';
+import type { ProgressOptions } from '../../../domain/progress';
+import { isErpItem } from '../../../domain/uploadPlan';
+import type { ServiceContext } from '../../context';
+import { assertSessionServer } from '../connection';
+import { runWithSyncLock } from '../syncLock';
+import { buildFailure, storeResults, type GroupContext } from './itemResults';
+import { uploadGroup } from './uploadGroup';
+
+// Movement between a group's first read and its last write is undetected, so a group is small.
+const GROUP_ITEM_COUNT = 25;
+
+type UploadContext = Pick<ServiceContext, 'database' | 'clock' | 'random'>;
+
+interface UploadRequest extends Pick<ProgressOptions, 'onProgress'> {
+  sessionId: string;
+  /** The queued items to send. `null` sends the whole queue. */
+  itemIds: readonly string[] | null;
+}
+
+export interface UploadTotals {
+  syncedCount: number;
+  failedCount: number;
+}
+
+/** Sends queued items one after another. It rejects at the first error that concerns more than one item. */
+export function uploadQueue(context: UploadContext, client: OdooClient, request: UploadRequest): Promise<UploadTotals> {
+  const { database, clock } = context;
+  return runWithSyncLock(database, async () => {
+    assertSessionServer(await getSession(database, request.sessionId), client.account);
+    const totals = await uploadGroups(context, client, request);
+    await database.runTransaction(async (transaction) => {
+      const session = await getWritableSession(transaction, request.sessionId);
+      await updateSession(transaction, { ...session, erpLastSyncAt: clock.getTime() });
+    });
+    return totals;
+  });
+}
+
+async function uploadGroups(
+  { database, random }: UploadContext,
+  client: OdooClient,
+  { sessionId, itemIds, onProgress }: UploadRequest,
+): Promise<UploadTotals> {
+  // Odoo accepts writes to an archived location, so the locations are read again before each upload.
+  const companyIdsByLocationId = new Map((await fetchLocations(client)).map(({ id, companyId }) => [id, companyId]));
+  const requestedIds = itemIds && new Set(itemIds);
+  const entries = (await listQueueEntries(database, sessionId)).filter(({ id }) => requestedIds?.has(id) ?? true);
+  const onItemSent = createProgressReporter(entries.length, onProgress);
+  const totals: UploadTotals = { syncedCount: 0, failedCount: 0 };
+
+  const entriesByCompanyId = groupBy(entries, ({ erpLocationId }) => companyIdsByLocationId.get(erpLocationId));
+  for (const [companyId, companyEntries] of entriesByCompanyId) {
+    const companyClient = { ...client, companyId: companyId ?? null };
+    const groupContext: GroupContext = { database, random, sessionId, onItemSent, client: companyClient };
+    const companyItemIds = companyEntries.map(({ id }) => id);
+
+    for (const groupIds of splitIntoBatches(companyItemIds, GROUP_ITEM_COUNT)) {
+      const items = (await listItemsByIds(database, groupIds)).filter((item) => item.syncState === 'queued');
+      if (companyId === undefined) await failMissingLocations(groupContext, items);
+      else await uploadGroup(groupContext, items.filter(isErpItem));
+
+      const uploadedItems = await listItemsByIds(database, groupIds);
+      totals.syncedCount += uploadedItems.filter(isSynced).length;
+      totals.failedCount += uploadedItems.filter((item) => item.syncState === 'failed').length;
+      groupIds.forEach(onItemSent);
+    }
+  }
+  return totals;
+}
+
+function failMissingLocations(context: GroupContext, items: readonly Item[]): Promise<void> {
+  const failures = items.map((item) => buildFailure(item, 'location_missing'));
+  return storeResults(context, failures);
+}
+
+function isSynced({ syncState, countedQty }: Item): boolean {
+  return syncState === 'draft_sent' || syncState === 'applied' || (syncState === 'none' && countedQty === null);
+}
+
+/** An item that is sent again does not advance the progress twice. */
+function createProgressReporter(itemCount: number, onProgress: UploadRequest['onProgress']): (itemId: string) => void {
+  const sentIds = new Set<string>();
+  return (itemId) => {
+    if (sentIds.has(itemId)) return;
+    sentIds.add(itemId);
+    onProgress?.(sentIds.size / itemCount);
+  };
+}
