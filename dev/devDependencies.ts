@@ -3,7 +3,10 @@ import { Platform } from 'react-native';
 
 import type { AppDependencies } from '../src/platform/dependencies';
 import { createDeviceDependencies } from '../src/platform/deviceDependencies';
+import { createFakeOdoo, type FakeOdoo } from '../test/fakeOdoo/fakeOdoo';
 import { createBrowserDependencies } from './browser/browserDependencies';
+import { createExampleHttpClient } from './erp/exampleHttpClient';
+import { createSampleState } from './erp/sampleWarehouse';
 import { EXAMPLE_SUPPORT_EMAILS } from './exampleSupportEmails';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeDiagnostics } from './fakeDiagnostics';
@@ -12,6 +15,7 @@ import { unencryptedDatabaseOpener } from './unencryptedDatabaseOpener';
 
 export interface DevDependencies extends AppDependencies {
   billing: FakeBilling;
+  fakeOdoo: FakeOdoo;
 }
 
 function createHostReplacements(): Partial<AppDependencies> {
@@ -21,6 +25,9 @@ function createHostReplacements(): Partial<AppDependencies> {
 
 export function createDevDependencies(launchOptions: LaunchOptions): DevDependencies {
   const deviceDependencies = createDeviceDependencies();
+  const fakeOdoo = createFakeOdoo(createSampleState());
+  // For the debugger console and the browser tests.
+  Object.assign(globalThis, { fakeOdoo });
   return {
     ...deviceDependencies,
     ...createHostReplacements(),
@@ -31,5 +38,7 @@ export function createDevDependencies(launchOptions: LaunchOptions): DevDependen
     ),
     buildConfig: { ...deviceDependencies.buildConfig, ...EXAMPLE_SUPPORT_EMAILS },
     diagnostics: createFakeDiagnostics(launchOptions.crashingScreenName),
+    fakeOdoo,
+    httpClient: createExampleHttpClient(fakeOdoo, deviceDependencies.httpClient),
   };
 }

@@ -2,15 +2,14 @@ import { Platform } from 'react-native';
 
 import type { DatabaseFaults } from './databaseFaults';
 import type { StoreResponse, SubscriptionState } from './fakeBilling';
-import type { SampleName } from './samples';
-import type { SessionSeed } from './seedSession';
+import type { SessionSample } from './loadSessions';
 
 /** The start state of the browser preview, for screenshots and end-to-end tests. */
 export interface LaunchOptions extends DatabaseFaults {
   subscription?: SubscriptionState;
   storeResponse?: StoreResponse;
   /** Loaded only into a database that has no session. The last one becomes the active session. */
-  sessions?: (SampleName | SessionSeed)[];
+  sessions?: SessionSample[];
   /** The route that throws when it opens. */
   crashingScreenName?: string;
   hideControls?: boolean;

@@ -7,14 +7,16 @@ import { IconButton } from '../../src/components/ui/IconButton';
 import { TabHeader } from '../../src/components/ui/ScreenHeader';
 import { LIGHT_THEME, SIZES, SPACING } from '../../src/constants/theme';
 import type { DevDependencies } from '../devDependencies';
-import { SAMPLE_NAMES, type SampleName } from '../samples';
+import type { SessionSample } from '../loadSessions';
+import { SAMPLE_NAMES } from '../samples';
 import { BillingControls } from './BillingControls';
+import { ErpControls } from './ErpControls';
 import { SwitchControl } from './SwitchControl';
 
 interface DevControlsProps {
   dependencies: DevDependencies;
   /** Restarts the app after loading `samples`. */
-  onRestart: (samples: SampleName[]) => void;
+  onRestart: (samples: SessionSample[]) => void;
 }
 
 /** A handle on the left edge of the screen that opens the switches of the fakes and the sample data. */
@@ -40,6 +42,7 @@ export function DevControls({ dependencies, onRestart }: DevControlsProps): Reac
       />
       <BillingControls billing={dependencies.billing} />
       <Button label="Restart the app" onPress={() => onRestart([])} />
+      <ErpControls odoo={dependencies.fakeOdoo} onLoadSample={() => onRestart([{ erpLogin: 'manager' }])} />
     </ScrollView>
   );
 }
