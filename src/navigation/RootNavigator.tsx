@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { AddItemScreen } from '../screens/count/AddItemScreen';
 import { EditItemScreen } from '../screens/count/EditItemScreen';
 import { ItemDetailScreen } from '../screens/count/ItemDetailScreen';
+import { ErpConnectionScreen } from '../screens/erp/ErpConnectionScreen';
+import { ErpImportScreen } from '../screens/erp/ErpImportScreen';
+import { ErpSyncScreen } from '../screens/erp/ErpSyncScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ReportPreviewScreen } from '../screens/reports/ReportPreviewScreen';
@@ -24,6 +27,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="AddItem" component={AddItemScreen} />
       <Stack.Screen name="EditItem" component={EditItemScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="ErpImport" component={ErpImportScreen} />
+      <Stack.Screen name="ErpConnection" component={ErpConnectionScreen} />
+      <Stack.Screen name="ErpSync" component={ErpSyncScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />

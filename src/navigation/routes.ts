@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { VarianceOrder } from '../domain/comparison';
 import type { PremiumFeature } from '../domain/entitlement';
+import type { ErrorCode } from '../domain/errors';
 import type { ItemListQuery } from '../domain/itemList';
 import type { ReportSelection } from '../domain/report';
 
@@ -35,7 +36,8 @@ export type RootStackParamList = {
 
   /** Leads through the connection, if none is saved, and the location picker to a new session. */
   ErpImport: undefined;
-  ErpConnection: undefined;
+  /** `errorCode` is the failure that sent the user here. */
+  ErpConnection: { errorCode: ErrorCode } | undefined;
   ErpSync: undefined;
 
   Paywall: { feature: PremiumFeature } | undefined;

@@ -6,7 +6,10 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface OptionRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'value' | 'icon' | 'tone' | 'disabled'> {
+interface OptionRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'value' | 'icon' | 'tone' | 'disabled' | 'aria-label'
+> {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
