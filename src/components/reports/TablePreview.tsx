@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '../../domain/item';
+import { joinDetails } from '../../domain/itemText';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { SectionPreview } from '../../services/reports/loadReportPreview';
 import { AppText } from '../ui/AppText';
@@ -58,7 +59,7 @@ function BlindRows({ items }: { items: readonly Item[] }): ReactElement {
         <ListRow
           key={id}
           title={name}
-          subtitle={[sku, locationName].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([sku, locationName])}
           value={countedQty === null ? t('common.itemStatus.pending') : formatQuantity(countedQty)}
         />
       ))}

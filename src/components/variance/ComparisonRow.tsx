@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { COMPARISON_COLUMNS, formatComparison } from '../../domain/comparison';
 import { EMPTY_VALUE } from '../../domain/formatters';
 import type { Item } from '../../domain/item';
+import { joinDetails } from '../../domain/itemText';
 import { getCountStatus } from '../../domain/variance';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -29,7 +30,7 @@ export const ComparisonRow = memo(function ComparisonRow({
   const styles = useStyles();
   const comparison = formatComparison(item, useFormatters());
   const reason = item.varianceReason && t(`common.varianceReasons.${item.varianceReason}`);
-  const remarks = [reason, item.note].filter(Boolean).join(' · ');
+  const remarks = joinDetails([reason, item.note]);
   const figureLabels = COMPARISON_COLUMNS.filter((column) => comparison[column] !== EMPTY_VALUE).map(
     (column) => `${t(`variance.columns.${column}`)} ${comparison[column]}`,
   );

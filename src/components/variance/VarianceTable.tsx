@@ -58,7 +58,7 @@ export function VarianceTable({ session, totals, order }: VarianceTableProps): R
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => renderRow(item, items[index - 1])}
-            // Otherwise the scroll position follows a corrected item to its new place in the list.
+            // Otherwise the scroll position follows a corrected item to its new index in the list.
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReachedThreshold={2}
             onEndReached={() => void listQuery.fetchNextPage({ cancelRefetch: false })}

@@ -74,8 +74,7 @@ export const reports = {
     valueBasis: 'Counted items at unit cost, in {{currencyCode}}. Totals are added up before rounding.',
     locationsTitle: 'Results by location',
     location: 'Location',
-    moreLocations:
-      'The {{shownCount, number}} locations with the most variances. All {{totalCount, number}} are at the end of this report.',
+    moreLocations: 'These locations have the most variances. All {{totalCount, number}} are at the end of this report.',
     countedBy: 'Counted by',
     approvedBy: 'Approved by',
     signature: 'Signature',

@@ -17,8 +17,9 @@ const STYLE_SHEET = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body {
+    padding: 0 1px;
     color: ${colors.text};
-    font: 10px/14px -apple-system, Roboto, Helvetica, Arial, sans-serif;
+    font: 11px/14px -apple-system, Roboto, Helvetica, Arial, sans-serif;
     font-variant-numeric: tabular-nums;
     overflow-wrap: break-word;
   }
@@ -30,12 +31,15 @@ const STYLE_SHEET = `
   .columns > * + * { margin-left: 8px; }
   .centered { align-items: center; }
   .wide { flex: 1; min-width: 0; }
+  .wrapping { flex-wrap: wrap; justify-content: flex-end; }
+  .wrapping .wide { flex-basis: 150px; }
   .muted { color: ${colors.textSecondary}; }
   .brand { color: ${colors.onPrimaryContainer}; }
   .overline { font-size: 9px; font-weight: 700; text-transform: uppercase; }
   .truncated { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
   .footnote { padding-top: 4px; color: ${colors.textSecondary}; font-size: 9px; }
 
+  .results { min-height: 740px; }
   .masthead { padding-bottom: 8px; border-bottom: 2px solid ${colors.primary}; }
   .masthead .brand { font-size: 15px; line-height: 18px; }
   .card { flex: 1; padding: 8px 10px; border: 1px solid ${colors.border}; border-radius: 8px; }
@@ -44,7 +48,7 @@ const STYLE_SHEET = `
   .banner { margin-bottom: 8px; border: 0; background: ${colors.primaryContainer}; }
   .banner b { font-size: 24px; line-height: 30px; }
   .chart-row { height: 17px; }
-  .chart-label { width: 120px; }
+  .chart-label { width: 130px; }
   .track { border-radius: 3px; background: ${colors.surfaceMuted}; }
   .bar { height: 10px; border-radius: 3px; }
   .signature { margin-top: 28px; padding-top: 2px; border-top: 1px solid ${colors.textSecondary}; }
@@ -55,11 +59,11 @@ const STYLE_SHEET = `
   .table-header { padding: 4px 8px; border-radius: 4px; background: ${colors.primaryContainer}; font-weight: 700; }
   .row { padding: 4px 8px; border-bottom: 1px solid ${colors.border}; break-inside: avoid; }
   .location-row { padding-top: 1px; padding-bottom: 1px; }
-  .details { color: ${colors.textSecondary}; font-size: 9px; line-height: 12px; }
+  .details { color: ${colors.textSecondary}; font-size: 10px; line-height: 13px; }
   .note { white-space: pre-line; }
-  .status { flex: none; width: 54px; }
-  .number { flex: none; min-width: 52px; text-align: right; white-space: nowrap; }
-  .value { min-width: 70px; }
+  .status { flex: none; width: 58px; }
+  .number { flex: none; min-width: 60px; text-align: right; white-space: nowrap; }
+  .completion { min-width: 70px; }
   .badge { display: inline-block; padding: 0 6px; border-radius: 7px; font-size: 9px; font-weight: 700; }
   ${buildStatusRules('red', { fill: tones.red.fill, container: tones.red.text, text: colors.surface })}
   ${buildStatusRules('orange', tones.orange)}

@@ -1,37 +1,80 @@
-import { COMPARISON_COLUMNS, formatComparison } from '../../../domain/comparison';
+import { COMPARISON_COLUMNS, formatComparison, type ComparisonColumn } from '../../../domain/comparison';
 import { EMPTY_VALUE } from '../../../domain/formatters';
 import type { Item } from '../../../domain/item';
 import { getCountStatus } from '../../../domain/variance';
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
+import type { Table } from './table';
 
-export function renderItemColumnLabels({ t, valueSummary }: ReportData): Markup {
+// In CSS pixels.
+const MIN_COLUMN_WIDTH = 60;
+const CHARACTER_WIDTH = 6.4;
+
+type ColumnName = ComparisonColumn | 'value';
+type Figures = Record<ColumnName, string>;
+
+interface Column {
+  name: ColumnName;
+  width: number;
+}
+
+/** Each number column is as wide as its longest figure, so no figure wraps or moves under another label. */
+export function renderItemTable(data: ReportData, items: readonly Item[]): Table {
+  const rows = items.map((item) => ({ item, figures: formatFigures(data, item) }));
+  const columnNames: readonly ColumnName[] = data.valueSummary ? [...COMPARISON_COLUMNS, 'value'] : COMPARISON_COLUMNS;
+  const columns = columnNames.map((name): Column => {
+    const maxLength = Math.max(...rows.map(({ figures }) => figures[name].length));
+    return { name, width: Math.max(Math.ceil(maxLength * CHARACTER_WIDTH), MIN_COLUMN_WIDTH) };
+  });
+  return {
+    columnLabels: renderColumnLabels(data, columns),
+    rows: rows.map(({ item, figures }) =>
+      renderRow(
+        data,
+        item,
+        renderCells(columns, (name) => figures[name]),
+      ),
+    ),
+  };
+}
+
+function formatFigures({ formatters }: ReportData, item: Item): Figures {
+  return { ...formatComparison(item, formatters), value: formatters.formatVarianceValue(item) ?? EMPTY_VALUE };
+}
+
+function renderCells(columns: readonly Column[], getText: (name: ColumnName) => string): Markup[] {
+  return columns.map(
+    ({ name, width }) => markup`<div class="number" style="min-width: ${width}px">${getText(name)}</div>`,
+  );
+}
+
+function renderColumnLabels({ t }: ReportData, columns: readonly Column[]): Markup {
   return markup`
     <div class="columns table-header">
-      <div class="wide">${t('variance.columns.item')}</div>
+      <div class="wide truncated">${t('variance.columns.item')}</div>
       <div class="status">${t('variance.columns.status')}</div>
-      ${COMPARISON_COLUMNS.map((column) => markup`<div class="number">${t(`variance.columns.${column}`)}</div>`)}
-      ${valueSummary && markup`<div class="number value">${t('variance.columns.value')}</div>`}
+      ${renderCells(columns, (name) => t(`variance.columns.${name}`))}
     </div>`;
 }
 
 // <bdi> keeps right-to-left user text from reordering the text around it.
-export function renderItemRow(data: ReportData, item: Item): Markup {
-  const { t, formatters, valueSummary } = data;
+function renderRow(data: ReportData, item: Item, numberCells: Markup[]): Markup {
+  const { t } = data;
   const status = getCountStatus(item);
-  const comparison = formatComparison(item, formatters);
+  const reason = item.varianceReason && t(`common.varianceReasons.${item.varianceReason}`);
   return markup`
     <div class="row ${status}">
-      <div class="columns">
+      <div class="columns wrapping">
         <div class="wide">
           <b><bdi>${item.name}</bdi></b>
           <div class="details">${renderDetails(data, item)}</div>
         </div>
-        <div class="status"><span class="badge">${t(`variance.statuses.${status}`)}</span></div>
-        ${COMPARISON_COLUMNS.map((column) => markup`<div class="number">${comparison[column]}</div>`)}
-        ${valueSummary && markup`<div class="number value">${formatters.formatVarianceValue(item) ?? EMPTY_VALUE}</div>`}
+        <div class="columns">
+          <div class="status"><span class="badge">${t(`variance.statuses.${status}`)}</span></div>
+          ${numberCells}
+        </div>
       </div>
-      ${item.varianceReason && renderRemark(t('reports.pdf.reason'), t(`common.varianceReasons.${item.varianceReason}`))}
+      ${reason && renderRemark(t('reports.pdf.reason'), reason)}
       ${item.note !== '' && renderRemark(t('reports.pdf.note'), item.note)}
     </div>`;
 }

@@ -2,33 +2,20 @@ import type { ItemFilter } from '../../../domain/filters';
 import { getAccuracyPercent, getCompletionPercent, getItemCount, type LocationTotals } from '../../../domain/summary';
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
+import type { Table } from './table';
 
-/** Page one has room for this many locations. With more, the report ends with a table of all of them. */
-export const MAX_SUMMARY_LOCATION_COUNT = 12;
+const SUMMARY_LINE_COUNT = 12;
+const CHARACTERS_PER_LINE = 32;
 
 const ITEM_COUNT_COLUMNS = ['all', 'counted', 'variance', 'critical'] as const satisfies ItemFilter[];
 
-export function renderLocationColumnLabels({ t }: ReportData): Markup {
-  return markup`
-    <div class="columns table-header">
-      <div class="wide">${t('reports.pdf.location')}</div>
-      ${ITEM_COUNT_COLUMNS.map((filter) => markup`<div class="number">${t(`reports.figures.${filter}`)}</div>`)}
-      <div class="number value">${t('reports.figures.completion')}</div>
-      <div class="number">${t('reports.figures.accuracy')}</div>
-    </div>`;
+/** True when page one cannot hold every location. The report then ends with a table of all of them. */
+export function hasLocationAppendix({ locations }: ReportData): boolean {
+  return locations.length > getSummaryCapacity(locations);
 }
 
-export function renderLocationRow({ t, formatters }: ReportData, location: LocationTotals): Markup {
-  const itemCounts = ITEM_COUNT_COLUMNS.map((filter) => formatters.formatInteger(getItemCount(location, filter)));
-  return markup`
-    <div class="row location-row">
-      <div class="columns">
-        <div class="wide"><bdi>${location.locationName ?? t('common.noLocation')}</bdi></div>
-        ${itemCounts.map((itemCount) => markup`<div class="number">${itemCount}</div>`)}
-        <div class="number value">${formatters.formatPercent(getCompletionPercent(location))}</div>
-        <div class="number">${formatters.formatPercent(getAccuracyPercent(location))}</div>
-      </div>
-    </div>`;
+export function renderLocationTable(data: ReportData, locations: readonly LocationTotals[]): Table {
+  return { columnLabels: renderColumnLabels(data), rows: locations.map((location) => renderRow(data, location)) };
 }
 
 /** The table on page one. Returns `null` when no item has a location. */
@@ -36,18 +23,51 @@ export function renderLocationSummary(data: ReportData): Markup | null {
   const { t, locations } = data;
   if (locations.every(({ locationName }) => locationName === null)) return null;
 
-  const isTruncated = locations.length > MAX_SUMMARY_LOCATION_COUNT;
-  const shownLocations = isTruncated ? sortByVarianceCount(locations).slice(0, MAX_SUMMARY_LOCATION_COUNT) : locations;
-  const footnote = t('reports.pdf.moreLocations', { shownCount: shownLocations.length, totalCount: locations.length });
+  const isTruncated = hasLocationAppendix(data);
+  const shownLocations = isTruncated
+    ? sortByVarianceCount(locations).slice(0, getSummaryCapacity(locations))
+    : locations;
+  const { columnLabels, rows } = renderLocationTable(data, shownLocations);
+  const footnote = t('reports.pdf.moreLocations', { totalCount: locations.length });
   return markup`
     <section>
       <h2>${t('reports.pdf.locationsTitle')}</h2>
-      ${renderLocationColumnLabels(data)}
-      ${shownLocations.map((location) => renderLocationRow(data, location))}
+      ${columnLabels}
+      ${rows}
       ${isTruncated && markup`<p class="footnote">${footnote}</p>`}
     </section>`;
 }
 
+/** The number of rows that fit page one if each wraps like the longest name. */
+function getSummaryCapacity(locations: readonly LocationTotals[]): number {
+  const maxLength = locations.reduce((length, { locationName }) => Math.max(length, locationName?.length ?? 0), 1);
+  const linesPerRow = Math.ceil(maxLength / CHARACTERS_PER_LINE);
+  return Math.max(Math.floor(SUMMARY_LINE_COUNT / linesPerRow), 1);
+}
+
 function sortByVarianceCount(locations: readonly LocationTotals[]): LocationTotals[] {
   return [...locations].sort((first, second) => getItemCount(second, 'variance') - getItemCount(first, 'variance'));
+}
+
+function renderColumnLabels({ t }: ReportData): Markup {
+  return markup`
+    <div class="columns table-header">
+      <div class="wide">${t('reports.pdf.location')}</div>
+      ${ITEM_COUNT_COLUMNS.map((filter) => markup`<div class="number">${t(`reports.figures.${filter}`)}</div>`)}
+      <div class="number completion">${t('reports.figures.completion')}</div>
+      <div class="number">${t('reports.figures.accuracy')}</div>
+    </div>`;
+}
+
+function renderRow({ t, formatters }: ReportData, location: LocationTotals): Markup {
+  const itemCounts = ITEM_COUNT_COLUMNS.map((filter) => formatters.formatInteger(getItemCount(location, filter)));
+  return markup`
+    <div class="row location-row">
+      <div class="columns">
+        <div class="wide"><bdi>${location.locationName ?? t('common.noLocation')}</bdi></div>
+        ${itemCounts.map((itemCount) => markup`<div class="number">${itemCount}</div>`)}
+        <div class="number completion">${formatters.formatPercent(getCompletionPercent(location))}</div>
+        <div class="number">${formatters.formatPercent(getAccuracyPercent(location))}</div>
+      </div>
+    </div>`;
 }

@@ -16,11 +16,13 @@ const MAX_AMOUNT_LENGTH = 16;
 /** The executive summary. It covers the whole session, whichever filter the report has. */
 export function renderSummaryPage(data: ReportData): Markup {
   return markup`
-    ${renderTitle(data)}
-    ${renderFigures(data)}
-    ${renderSeverityChart(data)}
-    ${data.valueSummary && renderValueSummary(data, data.valueSummary)}
-    ${renderLocationSummary(data)}
+    <div class="results">
+      ${renderTitle(data)}
+      ${renderFigures(data)}
+      ${renderSeverityChart(data)}
+      ${data.valueSummary && renderValueSummary(data, data.valueSummary)}
+      ${renderLocationSummary(data)}
+    </div>
     ${renderSignOff(data)}`;
 }
 

@@ -1,6 +1,11 @@
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
 
+export interface Table {
+  columnLabels: Markup;
+  rows: Markup[];
+}
+
 /** The top of every page of a table: its title, the session and the column labels. */
 export function renderRunningHeader(
   { session, createdAt, formatters }: ReportData,
