@@ -4,9 +4,9 @@ import { getSortKey } from '../domain/text';
 import { BATCH_ROW_COUNT } from './bulkWrites';
 import type { SqlReader } from './database';
 import { ITEM_SELECT_LIST, toItemRow, type ItemRow } from './itemColumns';
-import { getListConditions, joinConditions, type SqlCondition } from './listConditions';
+import { getListConditions, getRankRange, joinConditions, type SqlCondition } from './listConditions';
 
-export const PAGE_SIZE = 50;
+export const PAGE_SIZE = 30;
 
 type SortColumn = keyof Pick<
   ItemRow,
@@ -52,7 +52,8 @@ export async function getItemPage(
   const [partition, ...lowerBound] = cursor ?? [EXACT_SKU_PARTITION];
   const startsInMain = partition === MAIN_PARTITION;
   const exactItems = startsInMain ? [] : await listExactSkuItems(reader, query, lowerBound, pageSize);
-  const mainItems = await listMainItems(reader, query, startsInMain ? lowerBound : [], pageSize - exactItems.length);
+  const mainBound = startsInMain ? lowerBound : getInitialBound(query);
+  const mainItems = await listMainItems(reader, query, mainBound, pageSize - exactItems.length);
 
   const items = [...exactItems, ...mainItems];
   const lastItem = items[pageSize - 1];
@@ -112,14 +113,25 @@ function listMainItems(
   const skuKey = getSearchedSkuKey(query);
   const conditions = getListConditions(query);
   if (skuKey !== null) conditions.push({ sql: 'skuKey <> ?', parameters: [skuKey] });
-  const order = getOrderDefinition(query);
-  const indexName = query.isRecountOnly ? 'itemsToRecount' : order.indexName;
-  return scanIndex(reader, { indexName, columns: order.columns, conditions, lowerBound, limit });
+  const { indexName, columns } = getOrderDefinition(query);
+  return scanIndex(reader, { indexName: findPartialIndex(query) ?? indexName, columns, conditions, lowerBound, limit });
+}
+
+/** Returns an index that holds only the items of `query`, so that few matches among many items need no long scan. */
+function findPartialIndex({ filter, order, locationName, searchText, isRecountOnly }: ItemListQuery): string | null {
+  if (isRecountOnly) return 'itemsToRecount';
+  return filter === 'pending' && order === 'file' && locationName === undefined && !searchText ? 'pendingItems' : null;
+}
+
+/** In severity order, the first page starts at the first rank of the filter. */
+function getInitialBound({ filter, order }: ItemListQuery): ItemCursor {
+  const [minRank] = getRankRange(filter);
+  return order === 'severity' ? [minRank - 1] : [];
 }
 
 interface IndexScan extends OrderDefinition {
   conditions: SqlCondition[];
-  /** Exclusive values of `columns`. Empty for a scan from the start. */
+  /** Exclusive values of the first `columns`. Empty for a scan from the start. */
   lowerBound: ItemCursor;
   limit: number;
 }
@@ -128,14 +140,15 @@ function scanIndex(
   reader: SqlReader,
   { indexName, columns, conditions, lowerBound, limit }: IndexScan,
 ): Promise<Item[]> {
-  const columnList = columns.join(', ');
-  const boundCondition = { sql: `(${columnList}) > (${columns.map(() => '?').join(', ')})`, parameters: lowerBound };
-  const { sql, parameters } = joinConditions(
-    lowerBound.length > 0 ? [boundCondition, ...conditions] : conditions,
-    'AND',
-  );
+  const boundColumns = columns.slice(0, lowerBound.length);
+  const boundCondition = {
+    sql: `(${boundColumns.join(', ')}) > (${boundColumns.map(() => '?').join(', ')})`,
+    parameters: lowerBound,
+  };
+  const where = joinConditions(lowerBound.length > 0 ? [boundCondition, ...conditions] : conditions, 'AND');
   return reader.getAll(
-    `SELECT ${ITEM_SELECT_LIST} FROM items INDEXED BY ${indexName} WHERE ${sql} ORDER BY ${columnList} LIMIT ?`,
-    [...parameters, limit],
+    `SELECT ${ITEM_SELECT_LIST} FROM items INDEXED BY ${indexName}
+     WHERE ${where.sql} ORDER BY ${columns.join(', ')} LIMIT ?`,
+    [...where.parameters, limit],
   );
 }

@@ -1,4 +1,4 @@
-import { FILTER_STATUSES } from '../domain/filters';
+import { FILTER_STATUSES, type ItemFilter } from '../domain/filters';
 import type { ItemListQuery } from '../domain/itemList';
 import { listSearchTerms } from '../domain/search';
 import { getSortKey } from '../domain/text';
@@ -17,15 +17,22 @@ export function joinConditions(conditions: readonly SqlCondition[], operator: 'A
   };
 }
 
+/** The statuses of every filter are adjacent in severity order. */
+export function getRankRange(filter: ItemFilter): [minRank: number, maxRank: number] {
+  const ranks = FILTER_STATUSES[filter].map(getSeverityRank);
+  return [Math.min(...ranks), Math.max(...ranks)];
+}
+
 /** Returns the conditions on the items table that select the items of `query`. */
 export function getListConditions(query: ItemListQuery): SqlCondition[] {
   const { sessionId, filter, locationName, isRecountOnly, searchText = '' } = query;
   const conditions: SqlCondition[] = [{ sql: 'sessionId = ?', parameters: [sessionId] }];
   if (filter !== 'all') {
-    // The statuses of every filter are adjacent in severity order.
-    const ranks = FILTER_STATUSES[filter].map(getSeverityRank);
-    conditions.push({ sql: 'severityRank BETWEEN ? AND ?', parameters: [Math.min(...ranks), Math.max(...ranks)] });
+    // The unary plus hides the lower limit from the planner, which would otherwise seek to it instead of the cursor.
+    conditions.push({ sql: '+severityRank >= ? AND severityRank <= ?', parameters: getRankRange(filter) });
   }
+  // SQLite uses a partial index only for a query that repeats the index's condition.
+  if (filter === 'pending') conditions.push({ sql: 'countedQty IS NULL', parameters: [] });
   if (locationName !== undefined) {
     const locationKey = getSortKey(locationName ?? '');
     conditions.push({ sql: 'locationName IS ? AND locationKey = ?', parameters: [locationName, locationKey] });

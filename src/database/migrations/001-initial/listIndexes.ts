@@ -7,6 +7,7 @@ export const LIST_INDEXES_SCHEMA = `
   CREATE INDEX itemsBySku ON items (sessionId, skuKey, position, ${FILTER_COLUMNS});
   CREATE INDEX itemsByLocation ON items (sessionId, locationKey, position, ${FILTER_COLUMNS});
   CREATE INDEX itemsBySeverity ON items (sessionId, severityRank, percentKey, differenceKey, skuKey, position);
+  CREATE INDEX pendingItems ON items (sessionId, position) WHERE countedQty IS NULL;
   CREATE INDEX itemsToRecount ON items (sessionId, position, severityRank) WHERE recountRequestedAt IS NOT NULL;
 
   -- The words that occur, or once occurred, in the item names of a session.
