@@ -4,6 +4,7 @@ import Home07Icon from '@hugeicons/core-free-icons/Home07Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { HugeiconsIcon, type IconSvgElement } from '@hugeicons/react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,14 +26,20 @@ const TABS: readonly { name: keyof TabParamList; icon: IconSvgElement }[] = [
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   if (isKeyboardVisible) return null;
 
   return (
-    <View style={[styles.overlay, { bottom: bottomInset }]}>
+    <View style={[styles.overlay, { paddingBottom: bottomInset }]}>
+      {/* Fades out the content that scrolls beneath the bar. The suffix 00 makes a colour transparent. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.45]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
@@ -62,11 +69,15 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
 const useStyles = createStylesHook(({ colors }) => ({
   overlay: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
+    paddingTop: SPACING.screen,
+    paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: {
     width: '100%',
     maxWidth: SIZES.maxContentWidth,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFilterAccess } from '../../domain/filterAccess';
+import { getFilterAccess, type FilterAccess } from '../../domain/filterAccess';
 import { STANDARD_FILTERS, type ItemFilter, type StandardFilter } from '../../domain/filters';
 import type { CountSession } from '../../domain/session';
 import { getItemCount, type StatusTotals } from '../../domain/summary';
@@ -16,17 +16,19 @@ interface ItemFilterChipsProps {
   onSelect: (filter: StandardFilter) => void;
 }
 
-/** The chips of the five filters, each with its item count. The caller lays them out. */
+/** The chips of the five filters, each with its item count, the locked ones last. The caller lays them out. */
 export function ItemFilterChips({ session, totals, selectedFilter, onSelect }: ItemFilterChipsProps): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const isPremium = useIsPremium();
   const requirePremium = usePremiumGate();
 
-  return STANDARD_FILTERS.map((filter) => {
-    const access = getFilterAccess(filter, session, isPremium);
-    if (access === 'hidden') return null;
-    const isLocked = access === 'locked';
+  const listFilters = (access: FilterAccess): StandardFilter[] =>
+    STANDARD_FILTERS.filter((filter) => getFilterAccess(filter, session, isPremium) === access);
+  const lockedFilters = listFilters('locked');
+
+  return [...listFilters('available'), ...lockedFilters].map((filter) => {
+    const isLocked = lockedFilters.includes(filter);
     return (
       <Chip
         key={filter}
