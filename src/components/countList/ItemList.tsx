@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import type { Item } from '../../domain/item';
@@ -30,13 +30,21 @@ export function ItemList({ session, listQuery }: ItemListProps): ReactElement {
   }, [listQuery]);
 
   const openItem = useCallback(
-    (item: Item) => navigation.navigate('ItemDetail', { itemId: item.id, listQuery }),
+    (item: Item) => {
+      // On Android, the keyboard of the search field would stay open over the keypad.
+      Keyboard.dismiss();
+      navigation.navigate('ItemDetail', { itemId: item.id, listQuery });
+    },
     [listQuery, navigation],
   );
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item }) => <ItemRow item={item} isExpectedHidden={isBlind} onPress={openItem} />,
     [isBlind, openItem],
   );
+
+  function loadNextPage(): void {
+    if (itemsQuery.hasNextPage) void itemsQuery.fetchNextPage({ cancelRefetch: false });
+  }
 
   return (
     <QueryView query={itemsQuery}>
@@ -47,12 +55,12 @@ export function ItemList({ session, listQuery }: ItemListProps): ReactElement {
             data={items}
             renderItem={renderItem}
             keyExtractor={(item) => item.id}
-            ListEmptyComponent={<EmptyList session={session} listQuery={listQuery} />}
+            ListEmptyComponent={itemsQuery.hasNextPage ? null : <EmptyList session={session} listQuery={listQuery} />}
             // Anchoring would leave a row that Undo restores at the top outside the viewport.
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            onEndReached={() => void itemsQuery.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingBottom }}
           />

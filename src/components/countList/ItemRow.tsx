@@ -48,7 +48,7 @@ export const ItemRow = memo(function ItemRow({ item, isExpectedHidden, onPress }
         style={[styles.dot, isCounted ? { backgroundColor: tones[badge.tone].fill } : styles.pendingDot]}
       />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
+        <AppText variant="bodyStrong" numberOfLines={6}>
           {item.name}
         </AppText>
         <View style={styles.details}>

@@ -25,6 +25,7 @@ export function EntryBanner({ item, form, isExpectedHidden, onSubmit }: EntryBan
 
   function getCaption(): string {
     if (isStoredCountShown && item.countedAt !== null) return formatDateTime(item.countedAt);
+    if (form.saveChoice) return t('itemDetail.addOrReplace');
     return isEmpty ? t('itemDetail.hint') : item.unit;
   }
 

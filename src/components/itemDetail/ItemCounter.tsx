@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { Item } from '../../domain/item';
@@ -16,6 +16,7 @@ import { IconButton } from '../ui/IconButton';
 import { ScreenFooter } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
+import { DetailsScrollView } from './DetailsScrollView';
 import { EntryBanner } from './EntryBanner';
 import { HistoryButton } from './HistoryButton';
 import { ItemActions } from './ItemActions';
@@ -69,7 +70,7 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
           />
         )}
       </ScreenHeader>
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="always" style={styles.details}>
+      <DetailsScrollView>
         <View style={{ gap }}>
           <ItemHeading
             item={item}
@@ -94,7 +95,7 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
           form={form}
           onReset={() => saveOperation({ type: 'reset' }, 'back')}
         />
-      </ScrollView>
+      </DetailsScrollView>
       <Keypad onAction={form.editEntry} />
       <ScreenFooter>
         {form.saveChoice ? (
@@ -122,6 +123,3 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
     </>
   );
 }
-
-// Only the details scroll, so the keypad and the save buttons stay visible at any text size.
-const styles = StyleSheet.create({ details: { flexGrow: 0, flexShrink: 1 } });

@@ -72,7 +72,7 @@ export function Keypad({ onAction }: { onAction: (action: EntryAction) => void }
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, height: ROW_COUNT * SIZES.touchTarget, justifyContent: 'flex-end' },
+  area: { flexGrow: 1, height: ROW_COUNT * SIZES.touchTarget, marginTop: SPACING.xs, justifyContent: 'flex-end' },
   keypad: { flex: 1, maxHeight: ROW_COUNT * MAX_ROW_HEIGHT },
   row: { flex: 1, flexDirection: 'row' },
 });

@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { joinDetails } from '../../domain/itemText';
 import type { ItemQuantities } from '../../domain/variance';
 import { useStatusBadge } from '../../hooks/items/useStatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -41,7 +42,11 @@ export function QuantityBanner({
           </AppText>
           {children}
         </View>
-        {isExpectedHidden ? <BlindCountLabel /> : <ExpectedColumn quantities={quantities} />}
+        {isExpectedHidden ? (
+          <BlindCountLabel />
+        ) : (
+          <ExpectedColumn quantities={quantities} hasStatus={errorText === undefined} />
+        )}
       </View>
       {errorText !== undefined && (
         <AppText role="alert" aria-live="polite" variant="label" color="red">
@@ -52,8 +57,9 @@ export function QuantityBanner({
   );
 }
 
-function ExpectedColumn({ quantities }: { quantities: ItemQuantities }): ReactElement {
+function ExpectedColumn({ quantities, hasStatus }: { quantities: ItemQuantities; hasStatus: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { tones } = useTheme();
   const expectedText = useFormatters().formatQuantity(quantities.expectedQty);
   const { label, tone } = useStatusBadge(quantities, false);
   return (
@@ -66,7 +72,11 @@ function ExpectedColumn({ quantities }: { quantities: ItemQuantities }): ReactEl
           {expectedText}
         </AppText>
       </View>
-      <Badge tone={tone} label={joinDetails([label, tone === 'red' && t('common.itemStatus.critical')])} />
+      {hasStatus && (
+        <View style={[styles.badgeOutline, { borderColor: tones[tone].fill }]}>
+          <Badge tone={tone} label={joinDetails([label, tone === 'red' && t('common.itemStatus.critical')])} />
+        </View>
+      )}
     </View>
   );
 }
@@ -87,7 +97,9 @@ const styles = StyleSheet.create({
   denseBanner: { paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row', gap: SPACING.sm },
   countedColumn: { flex: 1 },
-  expectedColumn: { maxWidth: '50%', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACING.xs },
+  expectedColumn: { maxWidth: '52%', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACING.xs },
   expected: { alignItems: 'flex-end', gap: SPACING.xs },
+  // The background of an orange badge is almost that of the banner.
+  badgeOutline: { maxWidth: '100%', borderWidth: 1, borderRadius: RADIUS.input + 1 },
   blindLabel: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
@@ -18,7 +17,6 @@ export function UnsavedChangesGuard({
   isSaving = false,
   message,
 }: UnsavedChangesGuardProps): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -32,13 +30,9 @@ export function UnsavedChangesGuard({
 
   if (!blockedAction || !hasUnsavedChanges || isSaving) return null;
   return (
-    <ConfirmDialog
-      isDestructive
-      title={t('common.unsavedChanges.title')}
-      message={message ?? t('common.unsavedChanges.message')}
-      confirmLabel={t('common.unsavedChanges.discard')}
-      cancelLabel={t('common.unsavedChanges.keepEditing')}
-      onConfirm={() => {
+    <DiscardChangesDialog
+      message={message}
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}

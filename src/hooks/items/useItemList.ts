@@ -5,8 +5,9 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { getItemPage } from '../../database/itemPages';
+import { getItemPage, PAGE_SIZE } from '../../database/itemPages';
 import type { Item } from '../../domain/item';
 import type { ItemCursor, ItemListQuery, ItemPage } from '../../domain/itemList';
 import { getItemListKey } from '../queryKeys';
@@ -19,7 +20,8 @@ function flattenPages(data: InfiniteData<ItemPage>): Item[] {
 /** The data holds the items of all pages loaded so far. While a changed `query` loads, it holds the previous items. */
 export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]> {
   const { database } = useAppContext();
-  return useInfiniteQuery({
+  const isFocused = useIsFocused();
+  const itemsQuery = useInfiniteQuery({
     queryKey: getItemListKey(query),
     queryFn: ({ pageParam }: { pageParam: ItemCursor | null }) => getItemPage(database, query, pageParam),
     initialPageParam: null,
@@ -28,6 +30,15 @@ export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]
     placeholderData: keepPreviousData,
     // Structural sharing compares by index, so it would copy, and re-render, every row after one that moved.
     structuralSharing: false,
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
+
+  // Saves can move every loaded row out of the filter, which leaves nothing to scroll to the end of.
+  const { data: items = [], hasNextPage, isFetching, isSuccess, fetchNextPage } = itemsQuery;
+  const needsRefill = isFocused && isSuccess && !isFetching && hasNextPage && items.length < PAGE_SIZE;
+  useEffect(() => {
+    if (needsRefill) void fetchNextPage();
+  }, [fetchNextPage, needsRefill]);
+
+  return itemsQuery;
 }

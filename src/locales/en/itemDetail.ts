@@ -18,6 +18,7 @@ export const itemDetail = {
   resetShort: 'Reset',
   skip: 'Skip',
   saveAndNext: 'Save and next',
+  addOrReplace: 'Add it, or replace?',
   add: 'Add: {{quantity}}',
   replace: 'Replace: {{quantity}}',
   unsaved: "What you entered for {{name}} hasn't been saved.",
@@ -55,7 +56,7 @@ export const itemDetail = {
     edit: 'Edit note: {{summary}}',
     label: 'Note',
     placeholder: 'For example: two boxes on the top shelf',
-    help: 'It is stored when you save the item.',
+    help: 'Saved together with the item.',
     reason: 'Reason for the variance',
   },
   history: {
