@@ -18,7 +18,7 @@ export function HandheldInput({ isActive, onCode }: HandheldInputProps): ReactEl
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [readLines] = useState(createLineReader);
-  const [isClearable, setIsClearable] = useState(false);
+  const [clearableText, setClearableText] = useState<string | null>(null);
 
   useEffect(() => {
     if (!isActive) return;
@@ -29,13 +29,13 @@ export function HandheldInput({ isActive, onCode }: HandheldInputProps): ReactEl
 
   // `clear()` sends the event count of the last render, so inside onChangeText it would always be discarded.
   useEffect(() => {
-    if (isClearable) inputRef.current?.clear();
-  }, [isClearable]);
+    if (clearableText !== null) inputRef.current?.clear();
+  }, [clearableText]);
 
   function readCodes(text: string): void {
-    const result = readLines(text);
-    for (const line of result.newLines) onCode(line);
-    setIsClearable(result.isClearable);
+    const { newLines, isClearable } = readLines(text);
+    for (const line of newLines) onCode(line);
+    setClearableText(isClearable ? text : null);
   }
 
   return (
