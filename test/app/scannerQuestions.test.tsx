@@ -21,7 +21,7 @@ async function getQuantitiesByLocation(context: TestContext, sku: string) {
 }
 
 async function selectLocation(name: RegExp) {
-  await pressButton('Location: All locations');
+  await pressButton('All locations');
   await pressControl('radio', name);
 }
 

@@ -67,7 +67,7 @@ test.describe('with camera permission', () => {
     await captureScreen(page, 'scanner-which-item', 'Which item?');
     await clickButton(page, 'Skip this scan');
 
-    await clickButton(page, 'Location: All locations');
+    await clickButton(page, 'All locations');
     await captureScreen(page, 'scanner-locations', 'Where are you counting?');
     await page.getByRole('radio', { name: /^Aisle 4/ }).click();
     await scanWithHandheld(page, 'OL-1002');
@@ -77,7 +77,7 @@ test.describe('with camera permission', () => {
   test('long text on a small phone', async ({ page }) => {
     await page.setViewportSize(SMALL_PHONE);
     await openScanner(page, { sessions: ['extremes'] });
-    await clickButton(page, 'Location: All locations');
+    await clickButton(page, 'All locations');
     await page.getByRole('radio', { name: /^Central warehouse/ }).click();
     await scanWithHandheld(page, 'DIN7991-A2-M8X120-FT-BULK-0002');
     await captureScreen(page, 'scanner-extremes', 'Added 1');

@@ -1,24 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { CameraStatus } from '../../hooks/scanner/useCameraAccess';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useShowError } from '../../hooks/useShowError';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { StateCard } from '../ui/StateCard';
 
 interface CameraAccessCardProps {
   status: Exclude<CameraStatus, 'granted' | 'loading'>;
+  /** Leaves room for scan results, once the user scans without the camera. */
+  isCompact: boolean;
   onRequestAccess: () => void;
 }
 
 /** Replaces the viewfinder while the camera cannot run. */
-export function CameraAccessCard({ status, onRequestAccess }: CameraAccessCardProps): ReactElement {
+export function CameraAccessCard({ status, isCompact, onRequestAccess }: CameraAccessCardProps): ReactElement {
   const { t } = useTranslation();
   const { linkOpener } = useAppContext();
   const showError = useShowError();
   const textName = status === 'blocked' ? 'denied' : status;
+  const openSettings = (): void => void linkOpener.openSystemSettings().catch(showError);
+
+  if (isCompact) {
+    const action = {
+      label: t('scanner.camera.turnOn'),
+      onPress: status === 'blocked' ? openSettings : onRequestAccess,
+    };
+    return (
+      <View style={styles.content}>
+        <Notice icon="camera-off" text={t('scanner.camera.handheldOnly')} action={action} />
+      </View>
+    );
+  }
   return (
     <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <StateCard
@@ -29,12 +45,7 @@ export function CameraAccessCard({ status, onRequestAccess }: CameraAccessCardPr
       >
         {status === 'undetermined' && <Button label={t('scanner.camera.allow')} onPress={onRequestAccess} />}
         {status === 'failed' && <Button label={t('common.retry')} onPress={onRequestAccess} />}
-        {textName === 'denied' && (
-          <Button
-            label={t('scanner.camera.openSettings')}
-            onPress={() => void linkOpener.openSystemSettings().catch(showError)}
-          />
-        )}
+        {textName === 'denied' && <Button label={t('scanner.camera.openSettings')} onPress={openSettings} />}
         {status === 'denied' && (
           <Button variant="text" isCompact label={t('scanner.camera.askAgain')} onPress={onRequestAccess} />
         )}

@@ -30,6 +30,7 @@ export function CameraSection({ scanner, isPaused, onSelectLocation, children }:
   const isInForeground = useIsAppInForeground();
   const { status, requestAccess, reportFailure } = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const hasScannedItem = scanner.scannedItem !== null;
 
   return (
     <ThemeContext value={DARK_THEME}>
@@ -53,13 +54,13 @@ export function CameraSection({ scanner, isPaused, onSelectLocation, children }:
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
         />
         {status === 'granted' || status === 'loading' ? (
-          <Viewfinder
-            outcome={scanner.recentOutcome}
-            isPaused={isPaused}
-            hasScannedItem={scanner.scannedItem !== null}
-          />
+          <Viewfinder outcome={scanner.recentOutcome} isPaused={isPaused} hasScannedItem={hasScannedItem} />
         ) : (
-          <CameraAccessCard status={status} onRequestAccess={requestAccess} />
+          <CameraAccessCard
+            status={status}
+            isCompact={hasScannedItem || scanner.unmatchedBarcodes.length > 0}
+            onRequestAccess={requestAccess}
+          />
         )}
         {children}
       </View>

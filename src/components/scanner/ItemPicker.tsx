@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '../../domain/item';
+import { joinDetails } from '../../domain/itemText';
 import { useItemList } from '../../hooks/items/useItemList';
 import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
@@ -43,7 +44,7 @@ export function ItemPicker({ sessionId, onSelect }: ItemPickerProps): ReactEleme
               renderItem={({ item }) => (
                 <ListRow
                   title={item.name}
-                  subtitle={[item.sku, item.locationName].filter(Boolean).join(' · ')}
+                  subtitle={joinDetails([item.sku, item.locationName])}
                   onPress={() => onSelect(item)}
                 />
               )}

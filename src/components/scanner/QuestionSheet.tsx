@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../domain/itemText';
 import { listDistinctProducts, type ScanLocation, type ScanMatch } from '../../domain/scan';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OpenQuestion } from '../../services/scanning/scannerState';
@@ -103,20 +104,16 @@ interface MatchRowProps {
 function MatchRow({ match: { item }, isOneProduct, onPress }: MatchRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
+  const countText =
+    item.countedQty === null
+      ? t('common.itemStatus.pending')
+      : t('scanner.question.counted', { quantity: formatQuantity(item.countedQty) });
   return (
     <ListRow
       icon={isOneProduct ? 'map-pin' : 'package'}
       tone="neutral"
       title={isOneProduct ? (item.locationName ?? t('common.noLocation')) : item.name}
-      subtitle={[
-        item.sku,
-        !isOneProduct && item.locationName,
-        item.countedQty === null
-          ? t('common.itemStatus.pending')
-          : t('scanner.question.counted', { quantity: formatQuantity(item.countedQty) }),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([item.sku, !isOneProduct && item.locationName, countText])}
       onPress={onPress}
     />
   );

@@ -2,13 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScanLocation } from '../../domain/scan';
-import { getItemCount } from '../../domain/summary';
-import { useLocationTotals } from '../../hooks/sessions/useTotals';
-import { ListGroup } from '../ui/ListGroup';
-import { OptionRow } from '../ui/OptionRow';
-import { QueryView } from '../ui/QueryView';
+import { LocationList } from '../items/LocationList';
 import { Sheet } from '../ui/Sheet';
-import { SheetList } from './SheetList';
 
 interface ScanLocationSheetProps {
   sessionId: string;
@@ -17,14 +12,8 @@ interface ScanLocationSheetProps {
   onClose: () => void;
 }
 
-export function ScanLocationSheet({
-  sessionId,
-  selectedLocationName,
-  onSelect,
-  onClose,
-}: ScanLocationSheetProps): ReactElement {
+export function ScanLocationSheet({ onSelect, onClose, ...listProps }: ScanLocationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const locationsQuery = useLocationTotals(sessionId);
 
   function selectLocation(locationName: ScanLocation): void {
     onSelect(locationName);
@@ -38,34 +27,7 @@ export function ScanLocationSheet({
       subtitle={t('scanner.location.subtitle')}
       onClose={onClose}
     >
-      <ListGroup>
-        <OptionRow
-          title={t('scanner.location.all')}
-          subtitle={t('scanner.location.allHelp')}
-          isSelected={selectedLocationName === undefined}
-          onPress={() => selectLocation(undefined)}
-        />
-      </ListGroup>
-      <QueryView query={locationsQuery}>
-        {(locations) => (
-          <SheetList
-            data={locations}
-            keyExtractor={({ locationName }) => locationName ?? ''}
-            renderItem={({ item: totals }) => (
-              <OptionRow
-                icon="map-pin"
-                title={totals.locationName ?? t('common.noLocation')}
-                subtitle={t('scanner.location.progress', {
-                  countedItemCount: getItemCount(totals, 'counted'),
-                  itemCount: getItemCount(totals, 'all'),
-                })}
-                isSelected={totals.locationName === selectedLocationName}
-                onPress={() => selectLocation(totals.locationName)}
-              />
-            )}
-          />
-        )}
-      </QueryView>
+      <LocationList onSelect={selectLocation} {...listProps} />
     </Sheet>
   );
 }

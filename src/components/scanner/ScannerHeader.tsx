@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import type { ScanLocation } from '../../domain/scan';
-import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 
 interface ScannerHeaderProps {
@@ -30,28 +30,28 @@ export function ScannerHeader({
   return (
     <View style={styles.header}>
       <IconButton icon="x" label={t('scanner.close')} onPress={onClose} />
-      <Button
-        variant="secondary"
-        isCompact
+      <Chip
         icon="map-pin"
         trailingIcon="chevron-down"
         label={locationLabel}
-        accessibilityLabel={t('scanner.location.button', { name: locationLabel })}
+        accessibilityHint={t('scanner.location.title')}
         onPress={onSelectLocation}
-        style={styles.location}
       />
-      <IconButton
-        icon="sun"
-        label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-        isActive={isTorchOn}
-        disabled={!isTorchAvailable}
-        onPress={onToggleTorch}
-      />
+      <View style={styles.torch}>
+        {isTorchAvailable && (
+          <IconButton
+            icon="sun"
+            label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+            isActive={isTorchOn}
+            onPress={onToggleTorch}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
-  location: { flexShrink: 1 },
+  torch: { width: SIZES.touchTarget },
 });

@@ -14,6 +14,7 @@ interface ChipProps {
   label: string;
   /** Shown after the label, usually an item count. */
   detail?: string;
+  icon?: IconName;
   trailingIcon?: IconName;
   isSelected?: boolean;
   accessibilityHint?: string;
@@ -23,6 +24,7 @@ interface ChipProps {
 export function Chip({
   label,
   detail,
+  icon,
   trailingIcon,
   isSelected = false,
   accessibilityHint,
@@ -46,6 +48,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
+      {icon && <Icon name={icon} size={14} color={detailColor} />}
       <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -90,6 +93,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   chip: {
     minHeight: SIZES.touchTarget - 2 * SPACING.xs,
     maxWidth: 280,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

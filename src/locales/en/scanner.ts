@@ -22,6 +22,8 @@ export const scanner = {
   },
   camera: {
     allow: 'Continue',
+    handheldOnly: 'The camera is off. Handheld and typed codes still work.',
+    turnOn: 'Turn on',
     askAgain: 'Ask again',
     openSettings: 'Open settings',
     undetermined: {
@@ -65,11 +67,8 @@ export const scanner = {
   },
   location: {
     all: 'All locations',
-    allHelp: 'Asks when a product is in several places.',
-    progress: '{{countedItemCount, number}} of {{itemCount, number}} counted',
-    button: 'Location: {{name}}',
     title: 'Where are you counting?',
-    subtitle: 'Scans count in this location.',
+    subtitle: 'Used for products that are in several places.',
   },
   question: {
     titles: { location: 'Which location?', ambiguous: 'Which item?', otherLocation: 'Not listed here' },
