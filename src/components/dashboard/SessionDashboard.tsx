@@ -6,6 +6,7 @@ import { isActionAvailable } from '../../domain/sessionActions';
 import type { SessionSummary } from '../../domain/sessionSummary';
 import { getItemCount } from '../../domain/summary';
 import { useSessionTotals } from '../../hooks/sessions/useTotals';
+import { ErpSyncCard } from '../erp/ErpSyncCard';
 import { RecountCard } from '../recount/RecountCard';
 import { SessionActionButton } from '../sessions/SessionActionButton';
 import { SessionHeader } from '../sessions/SessionHeader';
@@ -51,6 +52,7 @@ function DashboardSections({ session, totals }: SessionSummary): ReactElement {
       <SummaryBanner session={session} totals={totals} />
       {isActionAvailable(session, 'enableBlindMode') && <BlindModeOffer session={session} totals={totals} />}
       <MetricGrid session={session} totals={totals} />
+      <ErpSyncCard session={session} />
       <RecountCard session={session} />
       {isFinished(session) && <NextSteps session={session} totals={totals} />}
       <AnalyticsSection session={session} totals={totals} />

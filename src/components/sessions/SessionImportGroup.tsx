@@ -2,11 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CountSession } from '../../domain/session';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-/** The menu rows that import a file into the active session. `onNavigate` closes the sheet that holds them. */
-export function SessionImportGroup({ onNavigate }: { onNavigate: () => void }): ReactElement {
+interface SessionImportGroupProps {
+  session: CountSession;
+  /** Closes the sheet that holds the rows. */
+  onNavigate: () => void;
+}
+
+/** The menu rows that import a file into the active session. */
+export function SessionImportGroup({ session, onNavigate }: SessionImportGroupProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -17,7 +24,9 @@ export function SessionImportGroup({ onNavigate }: { onNavigate: () => void }): 
 
   return (
     <ListGroup>
-      <ListRow icon="file-plus" title={t('sessions.menu.merge')} onPress={() => openImport('merge')} />
+      {session.source === 'spreadsheet' && (
+        <ListRow icon="file-plus" title={t('sessions.menu.merge')} onPress={() => openImport('merge')} />
+      )}
       <ListRow icon="smartphone" title={t('sessions.menu.combine')} onPress={() => openImport('combine')} />
     </ListGroup>
   );

@@ -33,7 +33,7 @@ export function SessionMenuButton({ session, totals, placement }: SessionMenuBut
       />
       {overlay === 'menu' && (
         <Sheet title={session.name} subtitle={statusText} onClose={closeOverlay}>
-          {isInHeader && !isReadOnly(session) && <SessionImportGroup onNavigate={closeOverlay} />}
+          {isInHeader && !isReadOnly(session) && <SessionImportGroup session={session} onNavigate={closeOverlay} />}
           <SessionActionGroup session={session} onSelect={setOverlay} />
           {isInHeader && <NewSessionSection onNavigate={closeOverlay} />}
         </Sheet>

@@ -17,6 +17,6 @@ export const SESSIONS_SCHEMA = `
 
   CREATE TABLE activeSession (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE
+    sessionId TEXT NOT NULL UNIQUE REFERENCES sessions (id) ON DELETE CASCADE
   ) STRICT;
 `;
