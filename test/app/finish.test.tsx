@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { countItem } from '../support/counting';
+import { findSessionHeader, listCardLabels } from '../support/dashboard';
+import { buildItemSeed, ONE_ITEM_PER_STATUS } from '../support/itemSeeds';
+import { openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+
+const MATCHING_ITEM = buildItemSeed('Green item', 10, 10);
+
+describe('Finish', () => {
+  it('leaves pending items uncounted by default', async () => {
+    await renderApp({ items: ONE_ITEM_PER_STATUS });
+
+    await pressButton('Finish count');
+    await pressButton('Finish and review');
+
+    await findSessionHeader('January stocktake, In review');
+    expect(await listCardLabels()).toContain('Pending: 1');
+  });
+
+  it('counts pending items as 0 when that is selected', async () => {
+    await renderApp({ items: ONE_ITEM_PER_STATUS });
+
+    await pressButton('Finish count');
+    await pressControl('radio', /^Count as 0/);
+    await pressButton('Finish and review');
+
+    await findSessionHeader('January stocktake, In review');
+    expect(await listCardLabels()).toEqual(expect.arrayContaining(['Pending: 0', 'Critical: 2']));
+  });
+
+  it('offers no choice when every item is counted', async () => {
+    await renderApp({ items: [MATCHING_ITEM] });
+
+    await pressButton('Finish');
+
+    expect(screen.getByText('Nothing is left to count.')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+});
+
+describe('a session in review', () => {
+  it('stays in review after a correction', async () => {
+    await renderApp({ items: ONE_ITEM_PER_STATUS, session: { status: 'review' } });
+
+    await countItem('Pending item', '7');
+    await openTab('Dashboard');
+
+    await screen.findByRole('button', { name: 'Pending: 0' });
+    expect(await findSessionHeader('January stocktake, In review')).toBeOnTheScreen();
+  });
+
+  it('can be resumed', async () => {
+    await renderApp({ items: ONE_ITEM_PER_STATUS, session: { status: 'review' } });
+
+    await pressButton(/^Resume counting/);
+
+    expect(await findSessionHeader('January stocktake, Counting')).toBeOnTheScreen();
+  });
+
+  it('leads to the Variance table when counts differ', async () => {
+    await renderApp({ items: ONE_ITEM_PER_STATUS, session: { status: 'review' } });
+
+    await pressButton('Review variances');
+
+    expect(await screen.findByRole('heading', { name: 'Variance' })).toBeOnTheScreen();
+  });
+
+  it('leads to Reports when every count matches', async () => {
+    await renderApp({ items: [MATCHING_ITEM], session: { status: 'review' } });
+
+    await pressButton('Share report');
+
+    expect(screen.getByRole('tab', { name: 'Reports' })).toBeSelected();
+  });
+});
