@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { COMBINE_CHOICES, getCombinedQty, getPreviouslyIncludedQty, type CombineChoice } from '../../domain/combining';
+import { joinDetails } from '../../domain/itemText';
 import { isQuantityInRange } from '../../domain/quantity';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -30,7 +31,7 @@ export function ConflictCard({ entry, selectedChoice, onSelect }: ConflictCardPr
       <View>
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="secondary" color="neutral">
-          {[sku, locationName, unit].filter(Boolean).join(' · ')}
+          {joinDetails([sku, locationName, unit])}
         </AppText>
       </View>
       <View role="radiogroup" aria-label={name} style={styles.choices}>

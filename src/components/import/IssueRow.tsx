@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { joinDetails } from '../../domain/itemText';
 import type { RowIssue } from '../../services/import/rowIssues';
 import { AppText } from '../ui/AppText';
 
@@ -21,7 +22,7 @@ export function IssueRow({ issue: { rowNumber, rowLabel, cellText }, isCellHidde
         {t('importer.issueRow', { rowNumber })}
       </AppText>
       <AppText variant="secondary" color="neutral" numberOfLines={2} style={styles.detail}>
-        {[quotedCell, rowLabel].filter(Boolean).join(' · ') || t('importer.unnamedRow')}
+        {joinDetails([quotedCell, rowLabel]) || t('importer.unnamedRow')}
       </AppText>
     </View>
   );

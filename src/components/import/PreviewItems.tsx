@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '../../domain/item';
+import { joinDetails } from '../../domain/itemText';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ImportItem } from '../../services/import/importItem';
 import { AppText } from '../ui/AppText';
@@ -38,7 +39,7 @@ export function PreviewItems({ items, ...options }: QuantityOptions & { items: r
             key={index}
             accessible
             title={item.name}
-            subtitle={[item.sku, item.locationName].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([item.sku, item.locationName])}
             trailing={<PreviewQuantity item={item} {...options} />}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { DecimalSeparator } from '../../domain/decimalText';
 import type { ColumnMapping } from '../../domain/importMapping';
+import { joinDetails } from '../../domain/itemText';
 import { MAX_QUANTITY, type Quantity } from '../../domain/quantity';
 import { splitNumberText } from './cellNumber';
 import type { ImportItem } from './importItem';
@@ -68,7 +69,7 @@ export function buildItems(table: Table, options: BuildOptions): BuildResult {
 function createIssueReporter(row: ProductRow, fixCodes: readonly FixCode[], issues: RowIssue[]): ReportIssue {
   return (code, { cellText = '', isFixable = true } = {}) => {
     const isFixed = isFixable && fixCodes.some((fixCode) => fixCode === code);
-    const rowLabel = [row.sku, row.name].filter(Boolean).join(' · ');
+    const rowLabel = joinDetails([row.sku, row.name]);
     issues.push({ code, rowNumber: row.rowNumber, rowLabel, cellText, isFixable, isFixed });
     return isFixed;
   };

@@ -4,6 +4,7 @@ import { readIdentifier } from './cellText';
 import { isUnitName } from './unitNames';
 
 const INTEGER_PATTERN = /^\d+$/;
+const FULL_WIDTH_PATTERN = /[，-９]+/g;
 const CURRENCY_PATTERN = /^(?:[A-Z]{0,2}[$€£¥₹]|USD|EUR|GBP|CHF)\s*|\s?(?:[$€£¥₹]|USD|EUR|GBP|CHF)$/g;
 const WORD_SUFFIX_PATTERN = /^(.*\d) ?([a-zü]+)\.?$/i;
 const ACCOUNTING_NEGATIVE_PATTERN = /^\((.+)\)$|^(.+)-$/;
@@ -18,7 +19,9 @@ interface NumberText {
 /** Separates the number from its currency or unit, and rewrites the accounting forms "(3)" and "3-" as "-3". */
 export function splitNumberText(cell: string): NumberText {
   if (INTEGER_PATTERN.test(cell)) return { decimalText: cell, unit: '' };
-  const text = readIdentifier(cell).replace(CURRENCY_PATTERN, '');
+  const text = readIdentifier(cell)
+    .replace(FULL_WIDTH_PATTERN, (characters) => characters.normalize('NFKC'))
+    .replace(CURRENCY_PATTERN, '');
   const [, numberPart = '', suffix = ''] = WORD_SUFFIX_PATTERN.exec(text) ?? [];
   const hasUnit = suffix !== '' && isUnitName(suffix);
   return {

@@ -10,6 +10,9 @@ import type { ReportIssue } from './rowIssues';
 // A smaller difference is floating-point error from a spreadsheet formula, not a fourth decimal.
 const ROUNDING_TOLERANCE = 1e-7;
 
+// A barcode that was saved with a number format: "4,006,381,333,931" or "4006381333931.00".
+const FORMATTED_BARCODE_PATTERN = /^(\d{1,3}(?:[., ]\d{3}){2,}|\d{8,}(?=[.,]))(?:[.,]00?)?$/;
+
 /** Returns `null` for a rejected cell. The result is negative only when the fix for negative quantities is applied. */
 export function readQuantity(
   cell: Cell | undefined,
@@ -46,7 +49,10 @@ export function readUnitCost(
 }
 
 export function readBarcode({ barcodeCell }: ProductRow, reportIssue?: ReportIssue): string | null {
-  if (!isTruncatedIdentifier(barcodeCell)) return readIdentifier(barcodeCell) || null;
-  reportIssue?.('truncated_barcode', { cellText: readText(barcodeCell) });
-  return null;
+  if (isTruncatedIdentifier(barcodeCell)) {
+    reportIssue?.('truncated_barcode', { cellText: readText(barcodeCell) });
+    return null;
+  }
+  const barcode = readIdentifier(barcodeCell);
+  return FORMATTED_BARCODE_PATTERN.exec(barcode)?.[1]?.replace(/\D/g, '') ?? (barcode || null);
 }

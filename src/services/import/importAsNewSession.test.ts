@@ -1,0 +1,20 @@
+import { previewFixture } from '../../../test/support/importServices';
+import { createTestContext } from '../../../test/support/testSession';
+import { findActiveSessionId } from '../../database/sessions';
+import { importAsNewSession } from './importAsNewSession';
+
+describe('importAsNewSession', () => {
+  it('stores nothing when it is cancelled after a batch', async () => {
+    const context = await createTestContext();
+    const { items } = await previewFixture('grocery.csv');
+    const controller = new AbortController();
+
+    const result = importAsNewSession(context, { name: 'Stock' }, items, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    expect(await findActiveSessionId(context.database)).toBeNull();
+  });
+});
