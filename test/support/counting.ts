@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { enterText, openTab, pressButton } from './renderApp';
 
@@ -37,4 +37,27 @@ export async function countItem(itemName: string, keys: string) {
   await openItem(itemName);
   await pressKeys(keys);
   await pressButton('Save');
+}
+
+interface RenderedElement {
+  props: { index?: number; accessibilityLabel?: string };
+  parent: RenderedElement | null;
+}
+
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+function getCellIndex(element: RenderedElement | null): number {
+  if (!element) throw new Error('No ancestor of the row has the index prop of a FlashList cell');
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
+/** Returns the names of the rendered rows in list order, for items whose SKU starts with "SKU-". */
+export function listRowNames() {
+  const rows: RenderedElement[] = screen.queryAllByLabelText(/, SKU-/);
+  return rows
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+    .map((row) => row.props.accessibilityLabel?.split(',')[0]);
+}
+
+export async function findSeverityDot(itemName: string) {
+  return within(await findItemRow(itemName)).getByTestId('severity-dot');
 }
