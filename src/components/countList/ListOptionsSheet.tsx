@@ -1,15 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COUNT_LIST_ORDERS, type ItemListQuery, type ItemOrder } from '../../domain/itemList';
-import { useLocationTotals, useSessionTotals } from '../../hooks/sessions/useTotals';
 import { updateCountListView } from '../../store/countListStore';
-import { QueryView } from '../ui/QueryView';
+import { LocationList } from '../items/LocationList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
-import { LocationOption } from './LocationOption';
 
 interface ListOptionsSheetProps {
   listQuery: ItemListQuery;
@@ -18,8 +15,6 @@ interface ListOptionsSheetProps {
 
 export function ListOptionsSheet({ listQuery, onClose }: ListOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const sessionTotals = useSessionTotals(listQuery.sessionId).data;
-  const locationsQuery = useLocationTotals(listQuery.sessionId);
 
   function selectLocation(locationName: ItemListQuery['locationName']): void {
     updateCountListView({ locationName });
@@ -35,33 +30,11 @@ export function ListOptionsSheet({ listQuery, onClose }: ListOptionsSheetProps):
         onSelect={(order) => updateCountListView({ order })}
       />
       <SectionHeader title={t('countList.options.location')} />
-      <QueryView query={locationsQuery}>
-        {(locations) => (
-          <FlashList
-            data={locations}
-            keyExtractor={({ locationName }) => JSON.stringify(locationName)}
-            showsVerticalScrollIndicator={false}
-            ListHeaderComponent={
-              sessionTotals && (
-                <LocationOption
-                  name={t('countList.options.allLocations')}
-                  totals={sessionTotals}
-                  isSelected={listQuery.locationName === undefined}
-                  onPress={() => selectLocation(undefined)}
-                />
-              )
-            }
-            renderItem={({ item: location }) => (
-              <LocationOption
-                name={location.locationName ?? t('common.noLocation')}
-                totals={location}
-                isSelected={listQuery.locationName === location.locationName}
-                onPress={() => selectLocation(location.locationName)}
-              />
-            )}
-          />
-        )}
-      </QueryView>
+      <LocationList
+        sessionId={listQuery.sessionId}
+        selectedLocationName={listQuery.locationName}
+        onSelect={selectLocation}
+      />
     </Sheet>
   );
 }

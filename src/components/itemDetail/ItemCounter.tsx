@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,11 +11,12 @@ import { useItemSave, type SaveDestination } from '../../hooks/counting/useItemS
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { CountOperation } from '../../services/counting/saveCountedQuantity';
 import { CountEditKindDialog } from '../erp/CountEditKindDialog';
-import { IconButton } from '../ui/IconButton';
+import { UploadRestrictionNotice } from '../erp/UploadRestrictionNotice';
 import { ScreenFooter } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { DetailsScrollView } from './DetailsScrollView';
+import { EditItemButton } from './EditItemButton';
 import { EntryBanner } from './EntryBanner';
 import { HistoryButton } from './HistoryButton';
 import { ItemActions } from './ItemActions';
@@ -35,7 +35,6 @@ interface ItemCounterProps {
 /** The editable Item Detail. It holds the unsaved input of one item, so it needs that item's id as its key. */
 export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const gap = useIsShortScreen() ? SPACING.sm : SPACING.md;
   const { requestSave, isSaving, isSaved, submittedItem, deferredRequest, cancelDeferredRequest } = useItemSave(
     sequence.continueAfterSave,
@@ -74,17 +73,7 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
         <View style={{ gap }}>
           <ItemHeading
             item={item}
-            action={
-              item.origin === 'manual' && (
-                <IconButton
-                  variant="plain"
-                  icon="edit-2"
-                  disabled={form.isDirty}
-                  label={t('countList.form.editTitle')}
-                  onPress={() => navigation.navigate('EditItem', { itemId: item.id })}
-                />
-              )
-            }
+            action={item.origin === 'manual' && <EditItemButton itemId={item.id} disabled={form.isDirty} />}
           />
           <EntryBanner item={item} form={form} isExpectedHidden={isBlind} onSubmit={handleEnterKey} />
           <QuickActions expectedQty={isBlind ? null : item.expectedQty} onAction={form.editEntry} />
@@ -95,6 +84,7 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
           form={form}
           onReset={() => saveOperation({ type: 'reset' }, 'back')}
         />
+        <UploadRestrictionNotice session={session} item={item} />
       </DetailsScrollView>
       <Keypad onAction={form.editEntry} />
       <ScreenFooter>
