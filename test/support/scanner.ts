@@ -18,7 +18,7 @@ export async function openScanner({ permission = 'granted', ...appOptions }: Sca
   await pressButton('Scan');
   await screen.findByRole('button', { name: 'Close scanner' });
   await flushUpdates();
-  let handheldText = '';
+  const textsByInput = new WeakMap<object, string>();
 
   /** Reports `code` in `frameCount` consecutive frames, at 30 frames a second. */
   async function scanWithCamera(code: string, frameCount = 1) {
@@ -38,8 +38,9 @@ export async function openScanner({ permission = 'granted', ...appOptions }: Sca
   async function scanWithHandheld(...codes: string[]) {
     const input = screen.getByLabelText(HANDHELD_INPUT_LABEL, { includeHiddenElements: true });
     for (const code of codes) {
-      handheldText += `${code}\n`;
-      fireEvent.changeText(input, handheldText);
+      const text = `${textsByInput.get(input) ?? ''}${code}\n`;
+      textsByInput.set(input, text);
+      fireEvent.changeText(input, text);
     }
     await flushUpdates();
   }

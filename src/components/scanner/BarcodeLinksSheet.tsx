@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BarcodeLink } from '../../domain/scan';
-import { isReadOnly, type CountSession } from '../../domain/session';
 import { useBarcodeLinks } from '../../hooks/scanner/useBarcodeLinks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ListRow } from '../ui/ListRow';
@@ -12,16 +11,16 @@ import { StateCard } from '../ui/StateCard';
 import { SheetList } from './SheetList';
 
 interface BarcodeLinksSheetProps {
-  session: CountSession;
+  sessionId: string;
   onEdit: (link: BarcodeLink) => void;
   onClose: () => void;
 }
 
 /** Lists the session's linked barcodes, so that a wrong one can be corrected or removed. */
-export function BarcodeLinksSheet({ session, onEdit, onClose }: BarcodeLinksSheetProps): ReactElement {
+export function BarcodeLinksSheet({ sessionId, onEdit, onClose }: BarcodeLinksSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
-  const linksQuery = useBarcodeLinks(session.id);
+  const linksQuery = useBarcodeLinks(sessionId);
   return (
     <Sheet
       title={t('scanner.link.listTitle')}
@@ -43,7 +42,7 @@ export function BarcodeLinksSheet({ session, onEdit, onClose }: BarcodeLinksShee
                   title={link.item.name}
                   subtitle={link.barcode}
                   value={t('scanner.link.adds', { quantity: formatQuantity(link.packQty) })}
-                  onPress={isReadOnly(session) ? undefined : () => onEdit(link)}
+                  onPress={() => onEdit(link)}
                 />
               )}
             />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +11,7 @@ import { useCameraAccess } from '../../hooks/scanner/useCameraAccess';
 import type { Scanner } from '../../hooks/scanner/useScanner';
 import { useIsAppInForeground } from '../../hooks/useIsAppInForeground';
 import { ThemeContext } from '../../hooks/useTheme';
+import { Notice } from '../ui/Notice';
 import { CameraAccessCard } from './CameraAccessCard';
 import { ScannerCamera } from './ScannerCamera';
 import { ScannerHeader } from './ScannerHeader';
@@ -25,12 +27,14 @@ interface CameraSectionProps {
 
 /** The camera image, which fills the parent, and the controls over it. They are dark in both themes. */
 export function CameraSection({ scanner, isPaused, onSelectLocation, children }: CameraSectionProps): ReactElement {
+  const { t } = useTranslation();
   const { top: topInset } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isInForeground = useIsAppInForeground();
   const { status, requestAccess, reportFailure } = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const hasScannedItem = scanner.scannedItem !== null;
+  const { queuedScanCount, scannedItem, unmatchedBarcodes } = scanner;
+  const hasScannedItem = scannedItem !== null;
 
   return (
     <ThemeContext value={DARK_THEME}>
@@ -58,9 +62,12 @@ export function CameraSection({ scanner, isPaused, onSelectLocation, children }:
         ) : (
           <CameraAccessCard
             status={status}
-            isCompact={hasScannedItem || scanner.unmatchedBarcodes.length > 0}
+            isCompact={hasScannedItem || unmatchedBarcodes.length > 0}
             onRequestAccess={requestAccess}
           />
+        )}
+        {queuedScanCount > 1 && !isPaused && (
+          <Notice icon="layers" text={t('scanner.scansQueued', { count: queuedScanCount })} />
         )}
         {children}
       </View>

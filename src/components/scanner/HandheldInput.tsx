@@ -4,28 +4,16 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { createLineReader } from '../../domain/lineReader';
 
-interface HandheldInputProps {
-  /** While this is true, the input takes the focus back whenever it loses it. */
-  isActive: boolean;
-  onCode: (code: string) => void;
-}
-
 /**
- * An invisible input for a scanner that acts as a keyboard. Such a scanner types faster than JavaScript can reset the
- * text, so the input is uncontrolled and multiline: Enter stays in the text and separates the codes.
+ * An invisible input for a scanner that acts as a keyboard. It keeps the focus while it is mounted.
+ * Such a scanner types faster than JavaScript can reset the text, so the input is uncontrolled and multiline:
+ * Enter stays in the text and separates the codes.
  */
-export function HandheldInput({ isActive, onCode }: HandheldInputProps): ReactElement {
+export function HandheldInput({ onCode }: { onCode: (code: string) => void }): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [readLines] = useState(createLineReader);
   const [clearableText, setClearableText] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (!isActive) return;
-    const input = inputRef.current;
-    input?.focus();
-    return () => input?.blur();
-  }, [isActive]);
 
   // `clear()` sends the event count of the last render, so inside onChangeText it would always be discarded.
   useEffect(() => {
@@ -42,6 +30,8 @@ export function HandheldInput({ isActive, onCode }: HandheldInputProps): ReactEl
     <TextInput
       ref={inputRef}
       aria-label={t('scanner.handheldInput')}
+      // Unlike `focus()`, this waits until the screen is attached to the window.
+      autoFocus
       multiline
       caretHidden
       contextMenuHidden
@@ -53,7 +43,7 @@ export function HandheldInput({ isActive, onCode }: HandheldInputProps): ReactEl
       // On iOS this turns off smart punctuation, which would replace "--" with a dash.
       keyboardType="ascii-capable"
       onChangeText={readCodes}
-      onBlur={isActive ? () => inputRef.current?.focus() : undefined}
+      onBlur={() => inputRef.current?.focus()}
       style={styles.input}
     />
   );

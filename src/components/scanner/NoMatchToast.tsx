@@ -12,7 +12,6 @@ import { IconTile } from '../ui/IconTile';
 interface NoMatchToastProps {
   code: string;
   unmatchedCodeCount: number;
-  isReadOnly: boolean;
   onAddItem: () => void;
   onLink: () => void;
   onDismiss: () => void;
@@ -22,7 +21,6 @@ interface NoMatchToastProps {
 export function NoMatchToast({
   code,
   unmatchedCodeCount,
-  isReadOnly,
   onAddItem,
   onLink,
   onDismiss,
@@ -47,25 +45,23 @@ export function NoMatchToast({
           </View>
           <IconButton variant="plain" icon="x" label={t('scanner.noMatch.dismiss')} onPress={onDismiss} />
         </View>
-        {!isReadOnly && (
-          <View style={styles.actions}>
-            <Button
-              isCompact
-              icon="plus"
-              label={t('scanner.noMatch.addItem')}
-              onPress={onAddItem}
-              style={styles.action}
-            />
-            <Button
-              variant="secondary"
-              isCompact
-              icon="link"
-              label={t('scanner.noMatch.link')}
-              onPress={onLink}
-              style={styles.action}
-            />
-          </View>
-        )}
+        <View style={styles.actions}>
+          <Button
+            isCompact
+            icon="plus"
+            label={t('scanner.noMatch.addItem')}
+            onPress={onAddItem}
+            style={styles.action}
+          />
+          <Button
+            variant="secondary"
+            isCompact
+            icon="link"
+            label={t('scanner.noMatch.link')}
+            onPress={onLink}
+            style={styles.action}
+          />
+        </View>
       </Card>
     </View>
   );

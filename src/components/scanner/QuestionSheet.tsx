@@ -16,17 +16,11 @@ import { SwitchRow } from '../ui/SwitchRow';
 interface QuestionSheetProps {
   question: OpenQuestion;
   queuedScanCount: number;
-  isReadOnly: boolean;
   onSelectLocation: (locationName: ScanLocation) => void;
 }
 
 /** Asks which item a scan is for. Later scans stay queued until it is answered or skipped. */
-export function QuestionSheet({
-  question,
-  queuedScanCount,
-  isReadOnly,
-  onSelectLocation,
-}: QuestionSheetProps): ReactElement {
+export function QuestionSheet({ question, queuedScanCount, onSelectLocation }: QuestionSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isLocationKept, setIsLocationKept] = useState(false);
   const { matches, code, submitAnswer } = question;
@@ -55,7 +49,7 @@ export function QuestionSheet({
         </>
       }
     >
-      {question.type === 'otherLocation' && !isReadOnly && (
+      {question.type === 'otherLocation' && (
         <>
           <ListGroup>
             {products.map((match) => (

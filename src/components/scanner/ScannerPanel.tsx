@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { isExpectedHidden, isReadOnly, type CountSession } from '../../domain/session';
+import { isExpectedHidden, type CountSession } from '../../domain/session';
 import type { Scanner } from '../../hooks/scanner/useScanner';
 import { useBottomInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { CompactItemForm } from './CompactItemForm';
 
-const MODE_ICONS = { rapid: 'zap', lookup: 'maximize', archived: 'archive' } as const;
+const MODE_ICONS = { rapid: 'zap', lookup: 'maximize' } as const;
 
 interface ScannerPanelProps {
   session: CountSession;
@@ -40,7 +40,7 @@ export function ScannerPanel({ session, scanner, onTypeCode }: ScannerPanelProps
             isExpectedHidden={isExpectedHidden(session)}
           />
         ) : (
-          <ModeSummary isArchived={isReadOnly(session)} />
+          <ModeSummary />
         )}
         <Button variant="text" isCompact icon="type" label={t('scanner.typing.open')} onPress={onTypeCode} />
       </ScrollView>
@@ -48,11 +48,10 @@ export function ScannerPanel({ session, scanner, onTypeCode }: ScannerPanelProps
   );
 }
 
-function ModeSummary({ isArchived }: { isArchived: boolean }): ReactElement {
+function ModeSummary(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const selectedMode = useSettingsStore((state) => (state.isRapidScanEnabled ? 'rapid' : 'lookup'));
-  const mode = isArchived ? 'archived' : selectedMode;
+  const mode = useSettingsStore((state) => (state.isRapidScanEnabled ? 'rapid' : 'lookup'));
   return (
     <View style={styles.summary}>
       <IconTile icon={MODE_ICONS[mode]} />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { Barcode } from '../../domain/barcode';
 import type { BarcodeLink } from '../../domain/scan';
-import type { CountSession } from '../../domain/session';
 import type { Scanner } from '../../hooks/scanner/useScanner';
 import { BarcodeLinksSheet } from './BarcodeLinksSheet';
 import { LinkBarcodeSheet } from './LinkBarcodeSheet';
@@ -20,13 +19,13 @@ export function hasTextInput(sheet: ScannerSheet | null): boolean {
 
 interface ScannerSheetsProps {
   sheet: ScannerSheet;
-  session: CountSession;
+  sessionId: string;
   scanner: Scanner;
   onChange: (sheet: ScannerSheet | null) => void;
 }
 
 /** Renders the sheet that the user has opened. */
-export function ScannerSheets({ sheet, session, scanner, onChange }: ScannerSheetsProps): ReactElement {
+export function ScannerSheets({ sheet, sessionId, scanner, onChange }: ScannerSheetsProps): ReactElement {
   const { controller, locationName } = scanner;
   const closeSheet = (): void => onChange(null);
   const showLinks = (): void => onChange({ name: 'links' });
@@ -41,7 +40,7 @@ export function ScannerSheets({ sheet, session, scanner, onChange }: ScannerShee
     case 'location':
       return (
         <ScanLocationSheet
-          sessionId={session.id}
+          sessionId={sessionId}
           selectedLocationName={locationName}
           onSelect={controller.selectLocation}
           onClose={closeSheet}
@@ -52,7 +51,7 @@ export function ScannerSheets({ sheet, session, scanner, onChange }: ScannerShee
     case 'links':
       return (
         <BarcodeLinksSheet
-          session={session}
+          sessionId={sessionId}
           onEdit={(link) => onChange({ name: 'editLink', link })}
           onClose={closeSheet}
         />
@@ -60,7 +59,7 @@ export function ScannerSheets({ sheet, session, scanner, onChange }: ScannerShee
     case 'editLink':
       return (
         <LinkBarcodeSheet
-          sessionId={session.id}
+          sessionId={sessionId}
           barcode={sheet.link.barcode}
           oldLink={sheet.link}
           onSaved={showLinks}
@@ -70,7 +69,7 @@ export function ScannerSheets({ sheet, session, scanner, onChange }: ScannerShee
     case 'newLink':
       return (
         <LinkBarcodeSheet
-          sessionId={session.id}
+          sessionId={sessionId}
           barcode={sheet.barcode.productCode}
           onSaved={() => rescanBarcode(sheet.barcode)}
           onClose={closeSheet}

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 
 import type { Barcode } from '../../domain/barcode';
 import type { ScanOutcome } from '../../domain/scan';
-import { isReadOnly, type CountSession } from '../../domain/session';
 import { getErrorMessage } from '../../locales/errorMessage';
 import { createScanController, type ScanController } from '../../services/scanning/scanController';
 import type { ScannerState } from '../../services/scanning/scannerState';
@@ -27,8 +26,8 @@ export interface Scanner extends ScannerState {
   closeScanner: () => void;
 }
 
-/** The controller is created once, so the caller must remount when `session.id` changes. */
-export function useScanner(session: CountSession): Scanner {
+/** The controller is created once, so the caller must remount when `sessionId` changes. */
+export function useScanner(sessionId: string): Scanner {
   const { t } = useTranslation();
   const context = useAppContext();
   const navigation = useNavigation();
@@ -60,9 +59,9 @@ export function useScanner(session: CountSession): Scanner {
 
   const [controller] = useState(() =>
     createScanController(context, {
-      sessionId: session.id,
+      sessionId,
       initialLocationName: useCountListStore.getState().locationName,
-      isRapidMode: () => useSettingsStore.getState().isRapidScanEnabled && !isReadOnly(session),
+      isRapidMode: () => useSettingsStore.getState().isRapidScanEnabled,
       openItem,
       onOutcome: playFeedback,
       onItemSaved: (item) => updateCachedItem(queryClient, item),

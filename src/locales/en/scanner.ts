@@ -13,6 +13,7 @@ export const scanner = {
   scansDiscarded_other: 'The scanner closed before your last {{count, number}} scans were counted. Scan them again.',
   scansQueued_one: '{{count, number}} more scan is waiting.',
   scansQueued_other: '{{count, number}} more scans are waiting.',
+  archived: { title: 'This count is archived', message: 'Switch to an open count to scan.' },
   hints: {
     idle: 'Point the camera at a barcode',
     next: 'Move to the next item to count it',
@@ -42,7 +43,6 @@ export const scanner = {
   ready: {
     rapid: { title: 'Each scan counts', message: 'A scan adds 1 and saves at once.' },
     lookup: { title: 'Each scan opens the item', message: 'Turn on rapid mode to add 1 with every scan.' },
-    archived: { title: 'This count is archived', message: 'A scan shows the item and changes nothing.' },
   },
   item: {
     added: 'Added {{quantity}}',

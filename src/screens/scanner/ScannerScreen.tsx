@@ -15,6 +15,7 @@ import { ScannerToolbar } from '../../components/scanner/ScannerToolbar';
 import { ActiveSessionView } from '../../components/sessions/ActiveSessionView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { StateCard } from '../../components/ui/StateCard';
 import { DARK_THEME } from '../../constants/theme';
 import { isReadOnly, type CountSession } from '../../domain/session';
 import { useScanner } from '../../hooks/scanner/useScanner';
@@ -26,11 +27,15 @@ export function ScannerScreen(): ReactElement {
   const title = t('scanner.title');
   return (
     <PremiumScreenGuard feature="scanner" title={title}>
-      {session ? (
+      {session && !isReadOnly(session) ? (
         <SessionScanner key={session.id} session={session} />
       ) : (
         <Screen>
-          <ActiveSessionView fallbackHeader={<ScreenHeader title={title} />}>{() => null}</ActiveSessionView>
+          <ActiveSessionView fallbackHeader={<ScreenHeader title={title} />}>
+            {() => (
+              <StateCard icon="archive" title={t('scanner.archived.title')} message={t('scanner.archived.message')} />
+            )}
+          </ActiveSessionView>
         </Screen>
       )}
     </PremiumScreenGuard>
@@ -40,7 +45,7 @@ export function ScannerScreen(): ReactElement {
 function SessionScanner({ session }: { session: CountSession }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isFocused = useIsFocused();
-  const scanner = useScanner(session);
+  const scanner = useScanner(session.id);
   const [sheet, setSheet] = useState<ScannerSheet | null>(null);
   const { controller, question, unmatchedBarcodes } = scanner;
   const [unmatchedBarcode] = unmatchedBarcodes;
@@ -58,20 +63,20 @@ function SessionScanner({ session }: { session: CountSession }): ReactElement {
         <NoMatchToast
           code={unmatchedBarcode.productCode}
           unmatchedCodeCount={unmatchedBarcodes.length}
-          isReadOnly={isReadOnly(session)}
           onAddItem={() => scanner.addItem(unmatchedBarcode)}
           onLink={() => setSheet({ name: 'newLink', barcode: unmatchedBarcode })}
           onDismiss={() => controller.dismissUnmatched(unmatchedBarcode)}
         />
       )}
       <ScannerPanel session={session} scanner={scanner} onTypeCode={() => setSheet({ name: 'typeCode' })} />
-      <HandheldInput isActive={isFocused && !hasTextInput(sheet)} onCode={(code) => void controller.submitCode(code)} />
-      {isFocused && sheet && <ScannerSheets sheet={sheet} session={session} scanner={scanner} onChange={setSheet} />}
+      {isFocused && !hasTextInput(sheet) && <HandheldInput onCode={(code) => void controller.submitCode(code)} />}
+      {isFocused && sheet && (
+        <ScannerSheets sheet={sheet} sessionId={session.id} scanner={scanner} onChange={setSheet} />
+      )}
       {question && (
         <QuestionSheet
           question={question}
           queuedScanCount={scanner.queuedScanCount}
-          isReadOnly={isReadOnly(session)}
           onSelectLocation={controller.selectLocation}
         />
       )}
