@@ -50,11 +50,8 @@ export async function handleScan(
   const result = await countScan(scope.context, { barcode, match, resultsInView: itemResultsInView });
   const { status, item, savedCount } = result;
   if (status !== 'unchanged') {
-    showItem(scope, {
-      item,
-      status,
-      undoStack: getUndoStack(scope.store.getState(), item.id).concat(savedCount ?? []),
-    });
+    const undoStack = savedCount ? [...getUndoStack(scope.store.getState(), item.id), savedCount] : [];
+    showItem(scope, { item, status, undoStack });
     scope.onOutcome(status === 'counted' ? 'success' : 'duplicate');
   }
   return result;
