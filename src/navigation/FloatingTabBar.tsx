@@ -73,7 +73,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: 0,
     bottom: 0,
     alignItems: 'center',
-    paddingTop: SPACING.screen,
+    paddingTop: SPACING.md,
     paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
