@@ -4,13 +4,12 @@ import type { Transaction } from '../../database/database';
 import { ERP_COLUMNS } from '../../database/itemColumns';
 import { updateItems } from '../../database/items';
 import { insertLinkedBarcodes } from '../../database/linkedBarcodes';
-import { getSession, updateSession } from '../../database/sessions';
+import { getSession, insertSession, setActiveSessionId, updateSession } from '../../database/sessions';
 import { throwIfCancelled } from '../../domain/errors';
 import type { ProgressOptions } from '../../domain/progress';
 import type { ServiceContext } from '../context';
 import { writeCounts, type CountChange } from '../counting/writeCounts';
 import { appendItems } from '../items/appendItems';
-import { addSession } from '../sessions/addSession';
 import type { Backup, BackupItem } from './backup';
 
 /**
@@ -23,7 +22,15 @@ export function restoreBackup(
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
-    const { id: sessionId } = await addSession(transaction, context, session);
+    const sessionId = context.random.generateId();
+    await insertSession(transaction, {
+      ...session,
+      id: sessionId,
+      status: 'draft',
+      updatedAt: context.clock.getTime(),
+    });
+    await setActiveSessionId(transaction, sessionId);
+
     const batches = splitIntoBatches(items);
     for (const [batchIndex, batch] of batches.entries()) {
       await restoreItems(transaction, context, sessionId, batch);
@@ -34,7 +41,7 @@ export function restoreBackup(
     // The status is written last, because an archived session accepts no items.
     const storedSession = await getSession(transaction, sessionId);
     const status = session.status === 'draft' ? storedSession.status : session.status;
-    await updateSession(transaction, { ...storedSession, ...session, status });
+    await updateSession(transaction, { ...storedSession, status });
   });
 }
 
