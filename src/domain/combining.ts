@@ -1,6 +1,6 @@
 import type { Contribution } from './contribution';
 import type { Item } from './item';
-import type { Quantity } from './quantity';
+import { MAX_QUANTITY, type Quantity } from './quantity';
 import type { Timestamp } from './time';
 
 export const COMBINE_CHOICES = ['mine', 'theirs', 'both'] as const;
@@ -53,6 +53,11 @@ export function getCombinedQty(pair: CountPair, choice: CombineChoice): Quantity
   const otherQty = (item.countedQty ?? 0) - getPreviouslyIncludedQty(pair);
   if (incomingItem.countedQty === null) return otherQty === 0 ? null : otherQty;
   return otherQty + incomingItem.countedQty;
+}
+
+/** A sum above the largest count cannot be chosen. */
+export function isChoiceAvailable(pair: CountPair, choice: CombineChoice): boolean {
+  return (getCombinedQty(pair, choice) ?? 0) <= MAX_QUANTITY;
 }
 
 /** Returns the item's contributions from all sources after `choice`. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { CombineChoice } from '../../domain/combining';
+import { isChoiceAvailable, type CombineChoice } from '../../domain/combining';
 import { useCombinePlan } from '../../hooks/import/useImportPlans';
 import { getErrorMessage } from '../../locales/errorMessage';
 import type { Backup } from '../../services/backup/backup';
@@ -63,22 +63,25 @@ function CombinePlanView({
   const conflicts = useMemo(() => plan.entries.filter(({ action }) => action === 'ask'), [plan]);
   const [choicesByItemId, setChoicesByItemId] = useState<ReadonlyMap<string, CombineChoice>>(new Map());
   const undecidedCount = conflicts.length - choicesByItemId.size;
+
+  function chooseForAll(choice: CombineChoice): void {
+    const entries = conflicts.filter((entry) => isChoiceAvailable(entry, choice));
+    setChoicesByItemId(new Map(entries.map(({ item }) => [item.id, choice])));
+  }
+
   return (
     <>
       <FlashList
         data={conflicts}
         extraData={choicesByItemId}
         keyExtractor={({ item }) => item.id}
-        showsVerticalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
         ListHeaderComponent={
           <View style={styles.header}>
             {sourceCard}
             <CombineSummary plan={plan} />
-            {conflicts.length > 0 && (
-              <ConflictListHeader
-                onChooseForAll={(choice) => setChoicesByItemId(new Map(conflicts.map(({ item }) => [item.id, choice])))}
-              />
-            )}
+            {conflicts.length > 0 && <ConflictListHeader onChooseForAll={chooseForAll} />}
           </View>
         }
         renderItem={({ item: entry }) => (
@@ -103,4 +106,8 @@ function CombinePlanView({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -SPACING.screen },
+  listContent: { paddingHorizontal: SPACING.screen },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

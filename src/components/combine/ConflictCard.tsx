@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { COMBINE_CHOICES, getCombinedQty, getPreviouslyIncludedQty, type CombineChoice } from '../../domain/combining';
+import {
+  COMBINE_CHOICES,
+  getCombinedQty,
+  getPreviouslyIncludedQty,
+  isChoiceAvailable,
+  type CombineChoice,
+} from '../../domain/combining';
 import { joinDetails } from '../../domain/itemText';
-import { isQuantityInRange } from '../../domain/quantity';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { CombineEntry } from '../../services/combine/planCombination';
@@ -45,7 +50,7 @@ export function ConflictCard({ entry, selectedChoice, onSelect }: ConflictCardPr
               role="radio"
               aria-label={`${label}, ${formatQuantity(combinedQty)}`}
               aria-checked={isSelected}
-              disabled={combinedQty !== null && !isQuantityInRange(combinedQty)}
+              disabled={!isChoiceAvailable(entry, choice)}
               onPress={() => onSelect(choice)}
               style={[styles.choice, isSelected && styles.selected]}
             >

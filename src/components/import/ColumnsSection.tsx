@@ -8,6 +8,7 @@ import type { ImportPreviewState } from '../../hooks/import/useImportPreview';
 import { useMappingSheet } from '../../hooks/import/useMappingSheet';
 import { AppText } from '../ui/AppText';
 import { ListGroup } from '../ui/ListGroup';
+import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { MappingSheet } from './MappingSheet';
 import { QuantityColumnNotice } from './QuantityColumnNotice';
@@ -21,6 +22,7 @@ export interface PreviewSectionProps {
 export function ColumnsSection(props: PreviewSectionProps): ReactElement {
   const { t } = useTranslation();
   const { isOpen, isLocked, openSheet, closeSheet } = useMappingSheet();
+  const { mapping, choices, updateChoices } = props.preview;
   return (
     <>
       <SectionHeader
@@ -29,7 +31,7 @@ export function ColumnsSection(props: PreviewSectionProps): ReactElement {
       />
       <ListGroup>
         {IMPORT_FIELDS.map((field) => {
-          const headers = listFieldHeaders(props.preview.mapping, field);
+          const headers = listFieldHeaders(mapping, field);
           const label = t(`importer.fields.${field}`);
           const value =
             headers.length > 1 ? t('importer.columns.locationColumns', { count: headers.length }) : headers[0];
@@ -46,6 +48,14 @@ export function ColumnsSection(props: PreviewSectionProps): ReactElement {
         })}
       </ListGroup>
       <QuantityColumnNotice {...props} />
+      {choices.decimalSeparator !== null && (
+        <Notice
+          text={t(
+            `importer.questions.decimalSeparator.${choices.decimalSeparator === ',' ? 'answeredComma' : 'answeredPoint'}`,
+          )}
+          action={{ label: t('common.undo'), onPress: () => updateChoices({ decimalSeparator: null }) }}
+        />
+      )}
       {isOpen && <MappingSheet {...props} onClose={closeSheet} />}
     </>
   );

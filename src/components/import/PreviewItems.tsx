@@ -39,7 +39,8 @@ export function PreviewItems({ items, ...options }: QuantityOptions & { items: r
             key={index}
             accessible
             title={item.name}
-            subtitle={joinDetails([item.sku, item.locationName])}
+            maxTitleLineCount={2}
+            subtitle={joinDetails([item.sku !== item.name && item.sku, item.locationName])}
             trailing={<PreviewQuantity item={item} {...options} />}
           />
         ))}

@@ -21,7 +21,7 @@ export interface ReviewProps<File extends ImportFile = ImportFile> {
 export function SourceCard({ file, fileState, destination, detail }: ReviewProps & { detail: string }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { type, name, countMode, openSession } = destination;
+  const { type, name, countMode, targetSession } = destination;
   const isNewBlindSession = type === 'new' && countMode === 'blind';
   return (
     <>
@@ -29,6 +29,7 @@ export function SourceCard({ file, fileState, destination, detail }: ReviewProps
         <ListRow
           icon="file-text"
           title={file.name}
+          maxTitleLineCount={1}
           subtitle={detail}
           trailing={
             <Button
@@ -45,7 +46,8 @@ export function SourceCard({ file, fileState, destination, detail }: ReviewProps
         <ListRow
           icon="corner-down-right"
           tone="neutral"
-          title={type !== 'new' && openSession ? openSession.name : name}
+          title={targetSession?.name ?? name}
+          maxTitleLineCount={1}
           subtitle={t(
             isNewBlindSession
               ? 'importer.destination.newBlind'

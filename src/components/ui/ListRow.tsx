@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ContentColor;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Shown at the end of the row. */
   value?: string;
@@ -24,6 +25,7 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
+  maxTitleLineCount,
   subtitle,
   value,
   icon,
@@ -37,7 +39,7 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={maxTitleLineCount}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

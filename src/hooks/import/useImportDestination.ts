@@ -46,7 +46,9 @@ export function useImportDestination(
   const [countMode, setCountMode] = useState<CountMode>('standard');
 
   const targetSession = type === 'new' ? null : openSession;
-  const isTargetBlind = targetSession ? isExpectedHidden(targetSession) : countMode === 'blind';
+  // A blind open session hides the quantities for every destination, because the file can be that session's list.
+  const isTargetBlind =
+    (type === 'new' && countMode === 'blind') || (openSession !== null && isExpectedHidden(openSession));
   return {
     type,
     availableTypes,

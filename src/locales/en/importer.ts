@@ -63,6 +63,8 @@ export const importer = {
       message:
         'Row {{rowNumber}} has “{{text}}”, which could be {{decimal}} or {{integer}}. Your answer applies to the whole file.',
       exampleMessage: 'This file has numbers written like “{{text}}”, which could be {{decimal}} or {{integer}}.',
+      answeredComma: 'A comma in a number is read as the decimal mark.',
+      answeredPoint: 'A point in a number is read as the decimal mark.',
       decimal: 'A decimal: {{value}}',
       integer: 'Thousands: {{value}}',
     },
@@ -75,7 +77,7 @@ export const importer = {
   },
   noItems: 'No row can be imported yet. The Errors tab shows why.',
   noErrors: 'No errors. Every row can be imported.',
-  expectedHidden: 'This is a blind count, so expected quantities are hidden.',
+  expectedHidden: 'Expected quantities are hidden during a blind count.',
   issues: {
     missing_sku_one: '1 row has no SKU',
     missing_sku_other: '{{count, number}} rows have no SKU',
@@ -128,6 +130,7 @@ export const importer = {
       result: 'Imported with expected 0. The note keeps the original.',
     },
     duplicate_sku: { action: 'Add the quantities together', result: 'The quantities are added together.' },
+    extra_cells: { action: 'Ignore the extra values', result: 'The extra values are ignored.' },
     total_row: { action: 'Import as items', result: 'Read like any other row.' },
     applied_zero: '{{result}}',
     applied_one: "{{result}} 1 row can't be fixed this way and is skipped.",

@@ -16,6 +16,7 @@ describe('column detection', () => {
     '*ItemCode,ItemName,Quantity',
     'Item,Item Name,Balance Qty',
     'Part #,Item,Qty (pcs)',
+    'SKU (required),Name (optional),Quantity (required)',
   ])('finds the SKU, name and quantity in %p', async (headerLine) => {
     const [sku, name, header] = headerLine.split(',').map((text) => text.trim());
 

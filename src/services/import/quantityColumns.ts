@@ -4,13 +4,9 @@ import { getHeaderRank } from './headerSynonyms';
 import { isUnitName } from './unitNames';
 
 // The capture groups are the quantity header and its qualifier.
-const QUALIFIED_HEADER_PATTERNS = [
-  /^(.+?) ?\[(.+)\]$/,
-  /^(.+?) ?\((.+)\)$/,
-  /^(.+?)(?: [-–@] |: | at )(.+)$/,
-  /^(current quantity) (.+)$/i,
-  /^(inventory)_(.+)$/i,
-];
+const LOCATION_HEADER_PATTERNS = [/^(.+?) ?\[(.+)\]$/, /^(current quantity) (.+)$/i, /^(inventory)_(.+)$/i];
+// In these forms the qualifier can also be a remark, as in "Quantity (required)".
+const REMARK_HEADER_PATTERNS = [/^(.+?) ?\((.+)\)$/, /^(.+?)(?: [-–@] |: | at )(.+)$/];
 
 // With one of these words, a qualifier names another figure or a period instead of a location.
 const OTHER_FIGURE_PATTERN = new RegExp(
@@ -41,7 +37,7 @@ function parseQuantityHeader(header: string): QuantityCandidate | null {
   const plainRank = getHeaderRank('expectedQty', header);
   if (plainRank !== undefined) return { header, locationName: null, rank: plainRank };
 
-  for (const pattern of QUALIFIED_HEADER_PATTERNS) {
+  for (const pattern of [...LOCATION_HEADER_PATTERNS, ...REMARK_HEADER_PATTERNS]) {
     const [, baseHeader = '', qualifier = ''] = pattern.exec(header) ?? [];
     const rank = getHeaderRank('expectedQty', baseHeader);
     if (rank === undefined) continue;
@@ -59,15 +55,23 @@ function parseQuantityHeader(header: string): QuantityCandidate | null {
 export function selectQuantityColumns(headers: readonly string[]): QuantityColumn[] {
   const candidates = listQuantityCandidates(headers);
   const locationRank = candidates.find(({ locationName }) => locationName !== null)?.rank;
-  const locationColumns = candidates.filter(({ locationName, rank }) => locationName !== null && rank === locationRank);
-  const selectedColumns = locationColumns.length > 1 ? locationColumns : candidates.slice(0, 1);
-  return selectedColumns.map(({ header, locationName }) => ({ header, locationName }));
+  const locationHeaders = candidates
+    .filter(({ locationName, rank }) => locationName !== null && rank === locationRank)
+    .map(({ header }) => header);
+  const hasPlainColumn = candidates.some(({ locationName }) => locationName === null);
+  const usesLocations = locationHeaders.length > 1 && (!hasPlainColumn || locationHeaders.every(isLocationHeader));
+  return toQuantityColumns(usesLocations ? locationHeaders : candidates.slice(0, 1).map(({ header }) => header));
 }
 
-/** Builds the columns that the user selected. With several, each is a location, named after its header. */
+/** With several headers, each column is a location. A single one is a location only if its form says so. */
 export function toQuantityColumns(headers: readonly string[]): QuantityColumn[] {
-  return headers.map((header) => ({
-    header,
-    locationName: parseQuantityHeader(header)?.locationName ?? (headers.length > 1 ? header : null),
-  }));
+  return headers.map((header) => {
+    const locationName = parseQuantityHeader(header)?.locationName ?? null;
+    if (headers.length > 1) return { header, locationName: locationName ?? header };
+    return { header, locationName: isLocationHeader(header) ? locationName : null };
+  });
+}
+
+function isLocationHeader(header: string): boolean {
+  return LOCATION_HEADER_PATTERNS.some((pattern) => pattern.test(header));
 }

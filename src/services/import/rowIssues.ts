@@ -23,6 +23,7 @@ const FIX_CODES = [
   'blank_quantity',
   'negative_quantity',
   'duplicate_sku',
+  'extra_cells',
   'total_row',
 ] as const satisfies RowIssueCode[];
 

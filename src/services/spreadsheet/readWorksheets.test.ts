@@ -30,7 +30,7 @@ function buildEncryptedWorkbook() {
 
 function buildZipWithDeclaredSize(byteCount: number) {
   const uncompressedSizeOffset = 24;
-  const bytes = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(8) }));
+  const bytes = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(8) }, { level: 0 }));
   bytes.writeUInt32LE(byteCount, bytes.indexOf('PK\x01\x02') + uncompressedSizeOffset);
   return bytes;
 }
@@ -60,6 +60,10 @@ describe('readWorksheets', () => {
 
   it('decodes Windows-1252', () => {
     expect(readCells(readFixture('windows-1252.csv'))?.[1]).toEqual(['K-1', 'Käse, würzig, 45 %', '1.234,5', '9,80 €']);
+  });
+
+  it('decodes UTF-8 that has a single accent', () => {
+    expect(readCells('REFERENCE,Désignation,Quantite\n1,1,1')?.[0]).toContain('Désignation');
   });
 
   it('reads .xls text that continues across records', () => {
