@@ -72,7 +72,7 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
 const useStyles = createStylesHook(({ colors }) => ({
   page: { gap: SPACING.md },
   masthead: { paddingBottom: SPACING.md, borderBottomWidth: 2, borderColor: colors.primary },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, minWidth: '30%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm },
+  figure: { minWidth: '33%', paddingRight: SPACING.sm },
   values: { paddingVertical: SPACING.md, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.surfaceMuted },
 }));

@@ -2,14 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CountSession } from '../../domain/session';
-import { useSetCurrency } from '../../hooks/value/useSetCurrency';
+import { useSessionMutation } from '../../hooks/sessions/useSessionMutation';
+import { setSessionCurrency } from '../../services/sessions/setSessionCurrency';
 import { Button } from '../ui/Button';
 import { CurrencySheet } from './CurrencySheet';
 
 export function CurrencyButton({ session: { id, currencyCode } }: { session: CountSession }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const setCurrency = useSetCurrency(id);
+  const setCurrency = useSessionMutation<string>({
+    mutationFn: (context, code) => setSessionCurrency(context, id, code),
+  });
   return (
     <>
       <Button
