@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -22,6 +23,8 @@ export function ProgressDialog({ title, message, fraction, onCancel }: ProgressD
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { colors } = useTheme();
+  // A locked screen suspends the app, and with it the operation.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <AppDialog title={title} message={message}>
       <View style={styles.progress}>
