@@ -1,12 +1,10 @@
-import { grayscale, ParseSpeeds, PDFDocument, StandardFonts, type PDFEmbeddedPage, type PDFPage } from 'pdf-lib';
+import { ParseSpeeds, PDFDocument, StandardFonts, type PDFEmbeddedPage, type PDFPage } from 'pdf-lib';
 
 import type { PageSize } from '../../../domain/pageSize';
-import { HEADER_HEIGHT, PAGE_MARGIN, FOOTER_HEIGHT } from './pageLayout';
+import { drawPageFrame } from './pageFrame';
+import { HEADER_HEIGHT } from './pageLayout';
 import type { ReportData } from './reportData';
 
-const FOOTER_FONT_SIZE = 7.5;
-const FOOTER_BASELINE_OFFSET = -22;
-const FOOTER_COLOR = grayscale(0.4);
 // pdf-lib yields to the event loop after this many objects, and on a phone each yield takes a frame.
 const OBJECTS_PER_TICK = ParseSpeeds.Fast;
 
@@ -31,38 +29,31 @@ export async function createPdfAssembler(
   pdf.setCreator(t('common.appName'));
   pdf.setCreationDate(new Date(createdAt));
   // A standard font has only Latin characters, so the footer contains no user text.
-  const font = await pdf.embedFont(StandardFonts.Helvetica);
-  let runningHeader: PDFEmbeddedPage | null = null;
-
-  function drawFooter(page: PDFPage, pageLabel: string): void {
-    const options = { font, size: FOOTER_FONT_SIZE, color: FOOTER_COLOR, y: FOOTER_BASELINE_OFFSET };
-    page.drawText(t('reports.pdf.footer'), { ...options, x: 0 });
-    page.drawText(pageLabel, { ...options, x: page.getWidth() - font.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE) });
-  }
+  const footerFont = await pdf.embedFont(StandardFonts.Helvetica);
+  const footerText = t('reports.pdf.footer');
+  const appendedPages: { page: PDFPage; runningHeader: PDFEmbeddedPage | null }[] = [];
+  let currentHeader: PDFEmbeddedPage | null = null;
 
   return {
     async setRunningHeader(headerBytes) {
       const page = (await loadPart(headerBytes)).getPage(0);
       const { width, height } = page.getSize();
-      runningHeader = await pdf.embedPage(page, { left: 0, right: width, bottom: height - HEADER_HEIGHT, top: height });
+      currentHeader = await pdf.embedPage(page, { left: 0, right: width, bottom: height - HEADER_HEIGHT, top: height });
     },
 
     async appendPages(partBytes) {
       const part = await loadPart(partBytes);
       for (const page of await pdf.copyPages(part, part.getPageIndices())) {
-        pdf.addPage(page);
-        if (runningHeader) page.drawPage(runningHeader, { x: 0, y: page.getHeight() });
+        appendedPages.push({ page: pdf.addPage(page), runningHeader: currentHeader });
       }
     },
 
     finishDocument() {
-      const pages = pdf.getPages();
-      for (const [index, page] of pages.entries()) {
-        drawFooter(page, t('reports.pdf.pageNumber', { pageNumber: index + 1, pageCount: pages.length }));
-        page.setSize(paperSize.width, paperSize.height);
-        page.translateContent(PAGE_MARGIN, PAGE_MARGIN + FOOTER_HEIGHT);
+      for (const [index, { page, runningHeader }] of appendedPages.entries()) {
+        const pageLabel = t('reports.pdf.pageNumber', { pageNumber: index + 1, pageCount: appendedPages.length });
+        drawPageFrame(page, { paperSize, runningHeader, footerFont, footerText, pageLabel });
       }
-      return pdf.save({ objectsPerTick: OBJECTS_PER_TICK });
+      return pdf.save({ objectsPerTick: OBJECTS_PER_TICK, useObjectStreams: false });
     },
   };
 }
