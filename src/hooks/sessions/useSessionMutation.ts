@@ -1,13 +1,13 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
+import type { ProgressOptions } from '../../domain/progress';
 import type { AppContext } from '../../services/context';
 import { showSnackbar } from '../../store/snackbarStore';
 import { useAppContext } from '../useAppContext';
+import { useCancellableMutation, type CancellableMutation } from '../useCancellableMutation';
 import { useShowError } from '../useShowError';
 import { useReloadSessions } from './useActiveSession';
 
 interface SessionMutationOptions<Variables> {
-  mutationFn: (context: AppContext, variables: Variables) => Promise<unknown>;
+  mutationFn: (context: AppContext, variables: Variables, progressOptions: ProgressOptions) => Promise<unknown>;
   /** Shown in the snackbar. */
   successText?: string;
   /** Runs once the screens show the change. */
@@ -19,12 +19,12 @@ export function useSessionMutation<Variables = void>({
   mutationFn,
   successText,
   onSuccess,
-}: SessionMutationOptions<Variables>): UseMutationResult<unknown, Error, Variables> {
+}: SessionMutationOptions<Variables>): CancellableMutation<unknown, Variables> {
   const context = useAppContext();
   const reloadSessions = useReloadSessions();
   const showError = useShowError();
-  return useMutation<unknown, Error, Variables>({
-    mutationFn: (variables) => mutationFn(context, variables),
+  return useCancellableMutation<unknown, Variables>({
+    mutationFn: (variables, progressOptions) => mutationFn(context, variables, progressOptions),
     onSuccess: async () => {
       await reloadSessions();
       if (successText !== undefined) {

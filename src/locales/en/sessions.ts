@@ -33,6 +33,7 @@ export const sessions = {
     label: 'Count again',
     description: 'Start the next count from this one',
     message: 'The same items in the same order. What you counted becomes the expected quantity.',
+    progress: 'Copying the items',
   },
   rename: { label: 'Rename', title: 'Rename count' },
   enableBlindMode: {
@@ -55,6 +56,7 @@ export const sessions = {
     notice: 'You can still correct counts or resume later.',
     blindNotice: "Finishing reveals the expected quantities. They can't be hidden again.",
     confirm: 'Finish and review',
+    progress: 'Counting the rest as 0',
     success: 'Count finished and ready to review',
   },
   resume: {

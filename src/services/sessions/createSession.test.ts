@@ -91,6 +91,16 @@ describe('createFollowUpSession', () => {
     ]);
   });
 
+  it('reports progress after each batch', async () => {
+    const sourceItems = Array.from({ length: 1.25 * BATCH_ROW_COUNT }, () => ({}));
+    const { context, sessionId } = await createTestSession(sourceItems, { status: 'review' });
+    const onProgress = jest.fn();
+
+    await createFollowUpSession(context, sessionId, OPTIONS, { onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.8], [1]]);
+  });
+
   it('creates no session when the items cannot be written', async () => {
     const { context, database, sessionId } = await createTestSession([{}], { status: 'review' });
     context.databaseFaults.failingSql = 'INSERT INTO items';

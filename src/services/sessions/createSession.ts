@@ -1,12 +1,13 @@
 import type { Transaction } from '../../database/database';
-import { forEachItemBatch } from '../../database/itemPages';
 import { insertLinkedBarcodes, listLinkedBarcodes } from '../../database/linkedBarcodes';
 import type { Item, NewItem } from '../../domain/item';
+import type { ProgressOptions } from '../../domain/progress';
 import type { CountSession } from '../../domain/session';
 import type { ServiceContext } from '../context';
 import { appendItems } from '../items/appendItems';
 import { addSession } from './addSession';
 import { getSessionForAction } from './changeSession';
+import { visitItemBatches } from './visitItemBatches';
 
 /** The choices that the user makes for a session that does not come from an import. */
 export type SessionOptions = Pick<CountSession, 'name' | 'countMode'>;
@@ -20,11 +21,12 @@ export function createFollowUpSession(
   context: ServiceContext,
   sourceSessionId: string,
   options: SessionOptions,
+  progressOptions: ProgressOptions = {},
 ): Promise<CountSession> {
   return context.database.runTransaction(async (transaction) => {
     const { currencyCode } = await getSessionForAction(transaction, sourceSessionId, 'countAgain');
     const session = await addSession(transaction, context, { ...options, currencyCode });
-    await forEachItemBatch(transaction, { sessionId: sourceSessionId, filter: 'all', order: 'file' }, (sourceItems) =>
+    await visitItemBatches(transaction, { sessionId: sourceSessionId, filter: 'all' }, progressOptions, (sourceItems) =>
       copyItems(transaction, context, sourceItems, session.id),
     );
     return session;

@@ -9,6 +9,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { createEmptySession, createFollowUpSession } from '../../../services/sessions/createSession';
 import { ListGroup } from '../../ui/ListGroup';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { BatchProgressDialog } from './BatchProgressDialog';
 import { SessionNameSheet } from './SessionNameSheet';
 
 interface CreateSessionSheetProps {
@@ -25,9 +26,9 @@ export function CreateSessionSheet({ sourceSession, onClose }: CreateSessionShee
   const navigation = useNavigation();
   const [countMode, setCountMode] = useState<CountMode>(sourceSession?.countMode ?? 'standard');
   const mutation = useSessionMutation({
-    mutationFn: (context, name: string) =>
+    mutationFn: (context, name: string, progressOptions) =>
       sourceSession
-        ? createFollowUpSession(context, sourceSession.id, { name, countMode })
+        ? createFollowUpSession(context, sourceSession.id, { name, countMode }, progressOptions)
         : createEmptySession(context, { name, countMode }),
     onSuccess: () => {
       onClose();
@@ -55,6 +56,7 @@ export function CreateSessionSheet({ sourceSession, onClose }: CreateSessionShee
           onChange={(isOn) => setCountMode(isOn ? 'blind' : 'standard')}
         />
       </ListGroup>
+      <BatchProgressDialog title={t('sessions.countAgain.progress')} mutation={mutation} />
     </SessionNameSheet>
   );
 }

@@ -11,6 +11,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
+import { BatchProgressDialog } from './BatchProgressDialog';
 import type { SessionPromptProps } from './types';
 
 const PENDING_ITEM_POLICIES: readonly PendingItemPolicy[] = ['leaveUncounted', 'countAsZero'];
@@ -19,7 +20,8 @@ export function FinishSheet({ session, totals, onClose }: SessionPromptProps): R
   const { t } = useTranslation();
   const [selectedPolicy, setSelectedPolicy] = useState<PendingItemPolicy>('leaveUncounted');
   const mutation = useSessionMutation({
-    mutationFn: (context) => finishSession(context, session.id, selectedPolicy),
+    mutationFn: (context, policy: PendingItemPolicy, progressOptions) =>
+      finishSession(context, session.id, policy, progressOptions),
     successText: t('sessions.finish.success'),
     onSuccess: onClose,
   });
@@ -29,7 +31,11 @@ export function FinishSheet({ session, totals, onClose }: SessionPromptProps): R
     <Sheet
       title={t('sessions.finish.title')}
       footer={
-        <Button label={t('sessions.finish.confirm')} isLoading={mutation.isPending} onPress={() => mutation.mutate()} />
+        <Button
+          label={t('sessions.finish.confirm')}
+          isLoading={mutation.isPending}
+          onPress={() => mutation.mutate(selectedPolicy)}
+        />
       }
       onClose={onClose}
     >
@@ -54,6 +60,7 @@ export function FinishSheet({ session, totals, onClose }: SessionPromptProps): R
       ) : (
         <Notice text={t('sessions.finish.notice')} />
       )}
+      <BatchProgressDialog title={t('sessions.finish.progress')} mutation={mutation} />
     </Sheet>
   );
 }
