@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listSessionSummaries } from '../../src/database/sessionSummaries';
 import { findSessionHeader, listLabels, openSessionsSheet } from '../support/dashboard';
+import { importFirstFile } from '../support/importing';
 import { ONE_ITEM_PER_STATUS } from '../support/itemSeeds';
 import { enterText, launchApp, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { addTestSession, createTestSession } from '../support/testSession';
@@ -80,6 +81,18 @@ describe('an empty session', () => {
     await pressButton('Create count');
 
     expect(await findSessionHeader('Count Jan 9, 2027')).toBeOnTheScreen();
+  });
+
+  it('receives the items of an imported spreadsheet', async () => {
+    const context = await renderApp({ items: [] });
+
+    await importFirstFile(context, 'stock.csv', 'sku,name,expected_qty\nOL-1,Olive oil,50');
+    await pressButton('Merge 1 item');
+
+    await screen.findByText('1 item merged');
+    expect(await listSessionSummaries(context.database)).toMatchObject([
+      { session: { name: 'January stocktake' }, totals: { pending: 1 } },
+    ]);
   });
 
   it('leads to the Add item form', async () => {
