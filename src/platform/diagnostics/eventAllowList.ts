@@ -26,8 +26,8 @@ export function buildTimingEvent(event: TransactionEvent): TransactionEvent {
   };
 }
 
-function pickCommonFields({ event_id, timestamp, platform, environment, release, tags }: Event): Event {
-  return { event_id, timestamp, platform, environment, release, tags: { screen: tags?.screen } };
+function pickCommonFields({ event_id, timestamp, environment, release, tags }: Event): Event {
+  return { event_id, timestamp, platform: 'javascript', environment, release, tags: { screen: tags?.screen } };
 }
 
 function pickDeviceContexts({ contexts }: Event): Event['contexts'] {

@@ -20,7 +20,11 @@ export function startDiagnostics({
     enableNative: false,
     // The default integrations record breadcrumbs and URLs, and add trace headers to ERP requests.
     defaultIntegrations: false,
-    integrations: [Sentry.reactNativeErrorHandlersIntegration(), Sentry.dedupeIntegration()],
+    // Hermes tracks unhandled rejections itself, so the global Promise needs no replacement.
+    integrations: [
+      Sentry.reactNativeErrorHandlersIntegration({ patchGlobalPromise: false }),
+      Sentry.dedupeIntegration(),
+    ],
     initialScope: { contexts: { os: { name: Platform.OS, version: String(Platform.Version) } } },
     sendClientReports: false,
     tracesSampleRate: 1,
