@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PremiumCard } from '../premium/PremiumCard';
 import { AppText } from '../ui/AppText';
@@ -10,12 +9,8 @@ interface PaywallHeroProps {
 }
 
 export function PaywallHero({ title, message }: PaywallHeroProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <PremiumCard>
-      <AppText variant="overline" color="brand">
-        {t('paywall.productName')}
-      </AppText>
       <AppText role="heading" variant="headline">
         {title}
       </AppText>

@@ -19,4 +19,12 @@ export function PremiumCard({ children, style }: PremiumCardProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm, padding: SPACING.screen, borderRadius: RADIUS.banner } });
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.screen,
+    borderRadius: RADIUS.banner,
+    borderWidth: 1,
+    borderColor: DARK_THEME.colors.primaryContainer,
+  },
+});

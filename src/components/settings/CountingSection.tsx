@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getServerHost } from '../../domain/erpConnection';
+import { useErpConnection } from '../../hooks/erp/useErpConnection';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
 import { PremiumRow } from '../premium/PremiumRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -12,6 +14,7 @@ export function CountingSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const settings = useSettingsStore();
+  const erpConnection = useErpConnection().data;
   return (
     <>
       <SectionHeader title={t('settings.counting.title')} />
@@ -34,7 +37,7 @@ export function CountingSection(): ReactElement {
           feature="erp"
           icon="server"
           title={t('settings.counting.erpConnection')}
-          subtitle={t('settings.counting.erpConnectionHint')}
+          subtitle={erpConnection ? getServerHost(erpConnection.url) : t('settings.counting.erpConnectionHint')}
           onPress={() => navigation.navigate('ErpConnection')}
         />
       </ListGroup>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ORANGE_MAX_PERCENT, YELLOW_MAX_PERCENT, type Severity } from '../../domain/variance';
-import { useFormatters } from '../../hooks/useFormatters';
+import type { Severity } from '../../domain/variance';
+import { getSeverityRange } from '../../locales/severityRange';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';
@@ -13,8 +13,6 @@ const ASCENDING_SEVERITIES: readonly Severity[] = ['green', 'yellow', 'orange', 
 
 export function ThresholdsSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
-  const limits = { yellowMax: formatPercent(YELLOW_MAX_PERCENT), orangeMax: formatPercent(ORANGE_MAX_PERCENT) };
   return (
     <>
       <SectionHeader title={t('settings.thresholds.title')} />
@@ -23,8 +21,8 @@ export function ThresholdsSection(): ReactElement {
           <ListRow
             key={severity}
             accessible
-            title={t(`settings.thresholds.${severity}.name`)}
-            trailing={<Badge tone={severity} label={t(`settings.thresholds.${severity}.range`, limits)} />}
+            title={t(`variance.statuses.${severity}`)}
+            trailing={<Badge tone={severity} label={getSeverityRange(t, severity)} />}
           />
         ))}
       </ListGroup>

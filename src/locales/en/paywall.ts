@@ -1,10 +1,10 @@
 export const paywall = {
   productName: 'ShelfTally Premium',
-  overview: { title: 'Scan it, check it, send it.', description: 'Your counts stay yours if you cancel.' },
+  overview: { title: 'Scan it, check it, send\u00A0it.', description: 'Your counts stay yours if you cancel.' },
   features: {
     scanner: {
       title: 'Barcode scanner',
-      summary: 'Camera or handheld, one scan an item',
+      summary: 'With the camera or a handheld',
       description: 'Point the camera or a handheld scanner at a product to find it and count it.',
     },
     analytics: {
@@ -24,12 +24,12 @@ export const paywall = {
     },
     erp: {
       title: 'ERP sync',
-      summary: 'Import from Odoo and upload counts',
+      summary: 'From Odoo and back again',
       description: 'Bring in your stock from Odoo, count it offline and send the results back.',
     },
     mapping: {
       title: 'Column mapping',
-      summary: 'Any spreadsheet, saved for next time',
+      summary: 'Import any spreadsheet layout',
       description: 'Import any spreadsheet as it is. Match its columns once and reuse them.',
     },
     support: {
@@ -38,7 +38,7 @@ export const paywall = {
       description: 'Stuck in the middle of a count? Your email goes to the front of the queue.',
     },
   },
-  terms: 'Renews monthly. Cancel any time.\nThe store shows the price before you pay.',
+  terms: 'Renews monthly. Cancel any time.',
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
   waitingForStore: 'Waiting for the store…',
@@ -49,7 +49,7 @@ export const paywall = {
   manage: 'Manage subscription',
   manageFailed: "The store didn't open. You can manage your subscription in your store account.",
   status: {
-    free: 'Add the scanner, charts, PDF reports and ERP sync.',
+    free: 'Premium adds scanning, charts and more.',
     active: 'Paid until {{date}}.',
     noExpiry: 'Every feature is unlocked.',
     grace: "We haven't seen a renewal. Premium keeps working until {{date}}.",

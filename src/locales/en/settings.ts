@@ -18,10 +18,6 @@ export const settings = {
   },
   thresholds: {
     title: 'Severity thresholds',
-    green: { name: 'Matching', range: 'No difference' },
-    yellow: { name: 'Small', range: 'Up to {{yellowMax}}' },
-    orange: { name: 'Large', range: 'Up to {{orangeMax}}' },
-    red: { name: 'Critical', range: 'Over {{orangeMax}}' },
     note: 'These are fixed, so every count and report is graded the same way.',
   },
   support: {
@@ -41,7 +37,7 @@ export const settings = {
     confirmMessage:
       "This removes every count, report and setting, and your ERP connection, from this phone. It can't be undone.",
     confirmMessagePremium:
-      "$t(settings.data.confirmMessage)\n\nIt doesn't cancel your subscription. Premium comes back as soon as you're online.",
+      "$t(settings.data.confirmMessage)\n\nIt doesn't cancel your subscription. Premium unlocks again when you open the app online.",
     confirmAction: 'Delete everything',
   },
   version: 'ShelfTally {{version}}',

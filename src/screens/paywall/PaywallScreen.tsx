@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ActiveSubscription } from '../../components/paywall/ActiveSubscription';
 import { SubscriptionOffer } from '../../components/paywall/SubscriptionOffer';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { SPACING } from '../../constants/theme';
+import { TabHeader } from '../../components/ui/ScreenHeader';
 import { useContinueToFeature } from '../../hooks/premium/useContinueToFeature';
 import { useSubscriptionSummary } from '../../hooks/premium/useSubscriptionSummary';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -19,12 +18,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   useContinueToFeature(feature);
   return (
     <Screen>
-      <View style={styles.header}>
-        <IconButton icon="x" label={t('common.close')} onPress={() => navigation.goBack()} />
-      </View>
+      <TabHeader
+        title={t('paywall.productName')}
+        action={<IconButton icon="x" label={t('common.close')} onPress={() => navigation.goBack()} />}
+      />
       {isSubscribed ? <ActiveSubscription isNew={!wasSubscribedOnOpen} /> : <SubscriptionOffer leadFeature={feature} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { alignItems: 'flex-end', paddingVertical: SPACING.sm } });
