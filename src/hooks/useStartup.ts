@@ -5,6 +5,7 @@ import type { AppContext } from '../services/context';
 import { deleteStoredData } from '../services/startup/deleteStoredData';
 import { loadStartupState } from '../services/startup/loadStartupState';
 import { useEntitlementStore } from '../store/entitlementStore';
+import { useErpSyncStore } from '../store/erpSyncStore';
 import { showSession } from '../store/sessionStore';
 import { DEFAULT_SETTINGS, updateSettings, useSettingsStore } from '../store/settingsStore';
 import { hideSnackbar } from '../store/snackbarStore';
@@ -55,6 +56,7 @@ export function useStartup(dependencies: AppDependencies): Startup {
 
   const deleteAllData = useCallback(async (): Promise<void> => {
     setResult({ status: 'loading' });
+    useErpSyncStore.getState().runningSync?.stopSync();
     try {
       await closeDatabase(result);
       await deleteStoredData(dependencies);
