@@ -63,14 +63,18 @@ describe.each(ITEM_ORDERS)('pages in %s order', (order) => {
     const testSession = await createTestSession([{}]);
     const { database, sessionId } = testSession;
     const query = { sessionId, filter, order };
+    const planSteps: unknown[] = [];
     const planReader: SqlReader = {
       ...database,
-      getAll: (sql, parameters) => database.getAll(`EXPLAIN QUERY PLAN ${sql}`, parameters),
+      async getAll(sql, parameters) {
+        planSteps.push(...(await database.getAll(`EXPLAIN QUERY PLAN ${sql}`, parameters)));
+        return [];
+      },
     };
 
-    const plan = await getItemPage(planReader, query, getItemCursor(await getStoredItem(testSession, 'SKU-1'), query));
+    await getItemPage(planReader, query, getItemCursor(await getStoredItem(testSession, 'SKU-1'), query));
 
-    expect(plan.items).toMatchObject([{ detail: expect.stringMatching(/^SEARCH items USING INDEX .*position\)?>/) }]);
+    expect(planSteps).toMatchObject([{ detail: expect.stringMatching(/^SEARCH items USING INDEX .*position\)?>/) }]);
   });
 });
 

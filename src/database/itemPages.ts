@@ -3,10 +3,13 @@ import type { ItemCursor, ItemListQuery, ItemOrder, ItemPage } from '../domain/i
 import { getSortKey } from '../domain/text';
 import { BATCH_ROW_COUNT } from './bulkWrites';
 import type { SqlReader } from './database';
-import { ITEM_SELECT_LIST, toItemRow, type ItemRow } from './itemColumns';
+import { ITEM_COLUMNS, toItemRow, type ItemRow } from './itemColumns';
 import { getListConditions, getRankRange, joinConditions, type SqlCondition } from './listConditions';
 
 export const PAGE_SIZE = 30;
+
+// One JSON value for each row crosses the native boundary faster than one value for each column.
+const ITEM_JSON = `json_object(${ITEM_COLUMNS.map((column) => `'${column}', ${column}`).join(', ')})`;
 
 type SortColumn = keyof Pick<
   ItemRow,
@@ -136,7 +139,7 @@ interface IndexScan extends OrderDefinition {
   limit: number;
 }
 
-function scanIndex(
+async function scanIndex(
   reader: SqlReader,
   { indexName, columns, conditions, lowerBound, limit }: IndexScan,
 ): Promise<Item[]> {
@@ -146,9 +149,10 @@ function scanIndex(
     parameters: lowerBound,
   };
   const where = joinConditions(lowerBound.length > 0 ? [boundCondition, ...conditions] : conditions, 'AND');
-  return reader.getAll(
-    `SELECT ${ITEM_SELECT_LIST} FROM items INDEXED BY ${indexName}
+  const rows = await reader.getAll<{ itemJson: string }>(
+    `SELECT ${ITEM_JSON} AS itemJson FROM items INDEXED BY ${indexName}
      WHERE ${where.sql} ORDER BY ${columns.join(', ')} LIMIT ?`,
     [...where.parameters, limit],
   );
+  return rows.map((row) => JSON.parse(row.itemJson) as Item);
 }

@@ -116,6 +116,10 @@ test('recount on a small phone', async ({ page }) => {
 
   await clickButton(page, 'Back');
   await captureScreen(page, 'count-list-recount-small', 'Recount, 1');
+
+  await openTab(page, 'Dashboard');
+  await getButton(page, 'Start recount').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'recount-card-small', '1 item to recount');
 });
 
 test('blind count', async ({ page }) => {

@@ -53,7 +53,7 @@ export const ItemRow = memo(function ItemRow({ item, isExpectedHidden, onPress }
         </AppText>
         <View style={styles.details}>
           {isMarked && <Icon name="flag" size={13} color="brand" />}
-          <AppText variant="secondary" color="neutral" numberOfLines={2} style={styles.detailsText}>
+          <AppText variant="secondary" color="neutral" numberOfLines={3} style={styles.detailsText}>
             {joinDetails([item.sku, item.locationName])}
           </AppText>
           {item.note !== '' && <Icon name="message-square" size={13} color="neutral" />}
