@@ -4,7 +4,7 @@ import type { ItemSeed } from '../../dev/seedSession';
 import { toQuantity } from '../../src/domain/quantity';
 import { saveCountedQuantity } from '../../src/services/counting/saveCountedQuantity';
 import { findItemRow, openItem, pressKeys } from '../support/counting';
-import { enterText, flushUpdates, pressButton, renderApp } from '../support/renderApp';
+import { enterText, flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
 import { GERMAN_LOCALE } from '../support/testDependencies';
 import { getStoredItem } from '../support/testSession';
 
@@ -144,6 +144,19 @@ describe('typing 24 after an earlier 6', () => {
 
     expect(await findItemRow('Olive oil')).toHaveAccessibleName(/counted 6,/);
   });
+});
+
+it("does not save a handheld scanner's code and Enter on an item that was opened without a list", async () => {
+  const context = await renderApp({ items: [{}] });
+  await openTab('Reports');
+  await pressButton(/^Variance table/);
+  await pressButton(/^Product 1/);
+  await enterText('Counted quantity', '1001');
+
+  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+  await flushUpdates();
+
+  expect((await getStoredItem(context, 'SKU-1')).countedQty).toBeNull();
 });
 
 describe('a failed write', () => {

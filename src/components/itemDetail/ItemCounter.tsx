@@ -52,8 +52,9 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
     form.submitForm((quantity) => saveOperation(quantity === null ? null : { type, quantity }, destination));
   }
 
+  /** Enter is "Save and next". Without a list it does nothing, because a handheld scanner ends each code with Enter. */
   function handleEnterKey(): void {
-    if (form.isDirty && !form.saveChoice) saveEntry('replace', 'next');
+    if (sequence.hasList && form.isDirty && !form.saveChoice) saveEntry('replace', 'next');
   }
 
   return (
