@@ -8,12 +8,11 @@ import { ListGroup } from '../../src/components/ui/ListGroup';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { SectionHeader } from '../../src/components/ui/SectionHeader';
 import type { FakeOdoo } from '../../test/fakeOdoo/fakeOdoo';
-import { findOrInsertQuant, type FakeProduct, type OdooState } from '../../test/fakeOdoo/state';
+import { findOrInsertQuant, SUPPORTED_VERSIONS, type FakeProduct, type OdooState } from '../../test/fakeOdoo/state';
 import { NETWORK_STATES, SERVER_STATES } from '../../test/fakeOdoo/switches';
 import { getTestLogin, STOCK_LOCATION_ID } from '../erp/exampleServer';
 import { SwitchControl } from './SwitchControl';
 
-const VERSIONS = ['15', '16', '17', '18', '19', '20'];
 const MOVABLE_PRODUCT_COUNT = 4;
 const NO_PRODUCT = 'none';
 
@@ -38,7 +37,7 @@ export function ErpControls({ odoo: { state, switches }, onLoadSample }: ErpCont
       <Button variant="secondary" label="Connect and load a counted Odoo session" onPress={onLoadSample} />
       <SwitchControl
         title="Odoo version"
-        values={VERSIONS}
+        values={SUPPORTED_VERSIONS.map(String)}
         initialValue={String(state.majorVersion)}
         onSelect={(version) => Object.assign(state, { majorVersion: Number(version) })}
       />

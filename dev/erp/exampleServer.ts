@@ -29,7 +29,7 @@ export function createEmptyState(majorVersion: number): OdooState {
     hasManufacturingApp: true,
     users: TEST_LOGIN_NAMES.map((name, index) => {
       const { login, apiKey } = getTestLogin(name);
-      return { id: index + 1, login, apiKey, role: roles[name], companyId: 1, companyIds: [1] };
+      return { id: index + 1, name, login, apiKey, role: roles[name], companyId: 1, companyIds: [1] };
     }),
     companies: [{ id: 1, currencyCode: 'EUR' }],
     units: [

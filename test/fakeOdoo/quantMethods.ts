@@ -89,18 +89,20 @@ function setDraft(quant: FakeQuant, quantity: number) {
   quant.draft = { quantity, difference: quantity - quant.quantity };
 }
 
-function applyQuantity({ state, context }: Environment, quant: FakeQuant, quantity: number) {
+function applyQuantity({ state, user, context }: Environment, quant: FakeQuant, quantity: number) {
   if (quantity === quant.quantity && state.majorVersion >= 17) return;
   const needsLot = getExistingRecord(state.products, quant.productId).tracking && !quant.lotId;
   if (needsLot && state.majorVersion <= 18) return setDraft(quant, quantity);
 
   const quantityChange = roundToPrecision(state, quantity - quant.quantity);
+  const name = context.inventory_name ?? `Product Quantity ${quantityChange === 0 ? 'Confirmed' : 'Updated'}`;
+  const appendsUserName = quant.draft !== undefined && [17, 18].includes(state.majorVersion);
   state.moves.push({
     id: state.moves.length + 1,
     productId: quant.productId,
     locationId: quant.locationId,
     quantityChange,
-    reference: context.inventory_name ?? `Product Quantity ${quantityChange === 0 ? 'Confirmed' : 'Updated'}`,
+    reference: appendsUserName ? `${name} (${user.name})` : name,
   });
   quant.quantity = quantity;
   quant.draft = undefined;

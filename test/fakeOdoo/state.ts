@@ -2,6 +2,7 @@ export type InventoryRole = 'none' | 'user' | 'manager';
 
 export interface FakeUser {
   id: number;
+  name: string;
   login: string;
   apiKey: string;
   role: InventoryRole;
@@ -72,6 +73,7 @@ export interface OdooState {
   moves: FakeMove[];
 }
 
+export const SUPPORTED_VERSIONS = [15, 16, 17, 18, 19, 20];
 export const DEFAULT_UNIT_ID = 1;
 
 export function isSameQuant(left: QuantIdentity, right: QuantIdentity) {

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import type { AppDependencies } from '../../src/platform/dependencies';
+import { submitConnectionForm } from '../support/erpScreens';
+import { createErpDevice, createErpSession } from '../support/erpSession';
+import { enterText, launchApp, openTab, pressButton } from '../support/renderApp';
+
+async function launchConnectionScreen(dependencies: AppDependencies) {
+  await launchApp(dependencies);
+  await openTab('Settings');
+  await pressButton(/^ERP connection/);
+}
+
+describe('ERP Connection', () => {
+  it('reports the version and that the user may not apply', async () => {
+    const { context, credentials } = await createErpDevice({ majorVersion: 17, login: 'counter' });
+    await launchConnectionScreen(context);
+
+    await submitConnectionForm(credentials);
+
+    expect(await screen.findByText('Connected to Odoo 17')).toBeOnTheScreen();
+    expect(screen.getByText(/Applying needs the Inventory “Administrator” right/)).toBeOnTheScreen();
+  });
+
+  it('accepts a pasted browser address and a key with surrounding spaces', async () => {
+    const { context, credentials } = await createErpDevice();
+    await launchConnectionScreen(context);
+
+    await submitConnectionForm({
+      ...credentials,
+      url: `${credentials.url}/odoo/inventory?debug=1`,
+      apiKey: ` ${credentials.apiKey} `,
+    });
+    await screen.findByRole('button', { name: 'Done' });
+
+    expect(screen.getByLabelText('Server address')).toHaveDisplayValue(credentials.url);
+  });
+
+  it('refuses an http address', async () => {
+    const { context, credentials } = await createErpDevice();
+    await launchConnectionScreen(context);
+
+    await submitConnectionForm({ ...credentials, url: credentials.url.replace('https', 'http') });
+
+    expect(await screen.findByText(/Use an https:\/\/ address/)).toBeOnTheScreen();
+  });
+
+  it('names the cause of a failed test and keeps the typed text', async () => {
+    const { context, credentials } = await createErpDevice();
+    await launchConnectionScreen(context);
+
+    await submitConnectionForm({ ...credentials, database: 'mistyped' });
+
+    expect(await screen.findByText(/no database with that name/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('API key')).toHaveDisplayValue(credentials.apiKey);
+  });
+
+  it('never shows the saved key', async () => {
+    await launchConnectionScreen((await createErpSession()).context);
+
+    expect(await screen.findByLabelText('API key')).toHaveDisplayValue('');
+  });
+
+  it('asks for the key again when the address changes', async () => {
+    const otherDevice = await createErpDevice();
+    await launchConnectionScreen((await createErpSession()).context);
+
+    await enterText('Server address', otherDevice.credentials.url);
+    await pressButton('Test and save');
+
+    expect(await screen.findByText('Enter the API key for this server.')).toBeOnTheScreen();
+  });
+
+  it('removes the key when the user confirms Disconnect', async () => {
+    const { context } = await createErpSession();
+    await launchConnectionScreen(context);
+
+    await pressButton('Disconnect');
+    await pressButton('Remove key and disconnect');
+
+    expect(await screen.findByText('Connect to Odoo')).toBeOnTheScreen();
+    expect(await context.secureStorage.getSecret('erpApiKey')).toBeNull();
+  });
+});
