@@ -39,7 +39,7 @@ export async function writeDraft(client: CompanyClient, plan: UploadPlan): Promi
 
 /** Stores the difference from the baseline, which makes Odoo show its conflict dialog to the reviewer. */
 export async function markDraftOutdated(client: CompanyClient, quantId: number, plan: UploadPlan): Promise<void> {
-  const values = { inventory_diff_quantity: toUnits(plan.targetQty - plan.item.baselineQty) };
+  const values = { inventory_diff_quantity: toUnits(plan.targetQty - plan.baselineQty) };
   await client.callMethod({
     model: QUANT_MODEL,
     method: 'write',

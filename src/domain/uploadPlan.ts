@@ -28,6 +28,7 @@ export interface UploadPlan {
   /** The row that receives the count, or `null` if the ERP has none yet. */
   quant: Quant | null;
   targetQty: Quantity;
+  baselineQty: Quantity;
   currentQty: Quantity;
   hasStockMoved: boolean;
 }
@@ -82,6 +83,18 @@ export function planUpload(
   if (targetQty < 0) return 'negative_target';
 
   const currentQty = roundQuantity(sumQuants(quants), decimalCount);
-  const hasStockMoved = currentQty !== roundQuantity(item.baselineQty, decimalCount) && currentQty !== targetQty;
-  return { item, quant, targetQty, currentQty, hasStockMoved };
+  const storedBaselineQty = roundQuantity(item.baselineQty, decimalCount);
+  const appliedDraftQty = currentQty === storedBaselineQty ? null : getReviewedDraft(item, quant);
+  const baselineQty = appliedDraftQty ?? storedBaselineQty;
+  const hasStockMoved = currentQty !== baselineQty && currentQty !== targetQty;
+  return { item, quant, targetQty, baselineQty, currentQty, hasStockMoved };
+}
+
+/**
+ * Returns the quantity of a confirmed draft that is no longer in the ERP. If the stock has changed too, the draft
+ * is taken as applied there. Otherwise its own adjustment would count as movement and could be applied twice.
+ */
+function getReviewedDraft(item: Item, quant: Quant | null): Quantity | null {
+  const hasDraftInErp = quant !== null && quant.draftQty !== null;
+  return hasDraftInErp || item.unconfirmedQty !== null ? null : item.draftQty;
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openItem, pressKeys } from '../support/counting';
 import { launchSyncScreen, pressSyncButton } from '../support/erpScreens';
@@ -63,7 +63,7 @@ describe('the review of stock that moved', () => {
     await pressKeys('8');
     await pressButton('Replace: 8');
     await pressButton(answer);
-    await erp.uploadCounts('apply');
+    await act(() => erp.uploadCounts('apply'));
 
     expect(erp.getStock(1)).toBe(expectedStock);
   });

@@ -3,7 +3,7 @@ import { test, type Page } from '@playwright/test';
 import { getTestLogin } from '../../dev/erp/exampleServer';
 import type { ErpSessionSeed } from '../../dev/erp/seedErpSession';
 import { changeOdooStock, openApplyDialog, setOdooSwitches, submitConnectionForm } from '../browser/erp';
-import { captureScreen, clickButton, openApp, SMALL_PHONE } from '../browser/preview';
+import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE } from '../browser/preview';
 
 const RICE_PRODUCT_ID = 4;
 
@@ -78,6 +78,24 @@ test('ERP failures', async ({ page }) => {
   await clickButton(page, /^Review/);
   await page.getByRole('radio', { name: /^After I counted/ }).click();
   await captureScreen(page, 'erp-conflict', 'Apply to Odoo');
+
+  await setOdooSwitches(page, { refusedProductIds: [] });
+  await clickButton(page, 'Apply to Odoo');
+  await clickButton(page, 'Retry all');
+  await captureScreen(page, 'erp-sync-done', /Nothing is left to upload/);
+  await clickButton(page, 'Dismiss message');
+
+  await clickButton(page, 'Back');
+  await openTab(page, 'Count');
+  await page.getByLabel('Search name or SKU').fill('CH-0931');
+  await clickButton(page, /^Parmesan/);
+  await captureScreen(page, 'erp-item-excluded', /won't be uploaded/);
+  await clickButton(page, 'Back');
+  await page.getByLabel('Search name or SKU').fill('RI-0088');
+  await clickButton(page, /^Arborio rice 1 kg, RI-0088/);
+  await clickButton(page, '8');
+  await clickButton(page, 'Replace: 8');
+  await captureScreen(page, 'erp-edit-kind', 'Correction or fresh recount?');
 });
 
 test('ERP conflict in a blind count', async ({ page }) => {
@@ -85,6 +103,14 @@ test('ERP conflict in a blind count', async ({ page }) => {
   await applyWithFailures(page);
   await clickButton(page, /^Review/);
   await captureScreen(page, 'erp-conflict-blind', 'When did the stock move?');
+});
+
+test('ERP locations that do not load', async ({ page }) => {
+  await openApp(page, { subscription: 'active', sessions: [{ erpLogin: 'manager' }] });
+  await setOdooSwitches(page, { network: 'offline' });
+  await clickButton(page, 'Count options');
+  await clickButton(page, /^Import from ERP/);
+  await captureScreen(page, 'erp-locations-error', "The locations didn't load");
 });
 
 test('ERP sync of an archived count', async ({ page }) => {

@@ -45,5 +45,5 @@ function useStatusText(sessionId: string, summary: SyncSummary | undefined): str
     pendingCount > 0 ? t('erp.card.waiting', { count: pendingCount }) : null,
     failedCount > 0 ? t('erp.card.failed', { failedCount }) : null,
   ];
-  return joinDetails(statusTexts) || t('erp.sync.nothingToUpload');
+  return joinDetails(statusTexts) || t('erp.card.nothingToUpload');
 }

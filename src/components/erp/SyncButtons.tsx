@@ -24,7 +24,7 @@ export function SyncButtons(sectionProps: SyncSectionProps): ReactElement {
   );
 }
 
-function UploadButton({ session, connection, summary, mode, sync }: SyncSectionProps): ReactElement {
+function UploadButton({ session, connection, summary, mode, sync }: SyncSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { type, itemCount: count } = getSyncAction(summary, mode);
@@ -34,18 +34,13 @@ function UploadButton({ session, connection, summary, mode, sync }: SyncSectionP
     sync.startSync({ type: 'upload', mode });
   }
 
-  if (type !== 'upload') {
-    return (
-      <Button
-        icon={type === 'sync' ? 'refresh-cw' : undefined}
-        label={type === 'sync' ? t('erp.sync.sync', { count }) : t('erp.sync.nothingToUpload')}
-        disabled={type === 'none'}
-        onPress={() => sync.startSync({ type: 'sync' })}
-      />
-    );
+  if (type === 'none') return null;
+  if (type === 'sync') {
+    return <Button icon="refresh-cw" label={t('erp.sync.sync', { count })} onPress={() => sync.startSync({ type })} />;
   }
-  if (mode === 'draft')
+  if (mode === 'draft') {
     return <Button icon="upload-cloud" label={t('erp.sync.draft', { count })} onPress={startUpload} />;
+  }
   return (
     <>
       <Button

@@ -9,7 +9,7 @@ import { getErrorMessage } from '../../locales/errorMessage';
 import { Notice } from '../ui/Notice';
 import type { SyncSectionProps } from './syncSectionProps';
 
-/** The one thing that stands between the user and an upload, if there is any. */
+/** The most important message about the state of the upload, if there is one. */
 export function SyncNotice({ session, connection, summary, mode, sync }: SyncSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,8 +29,9 @@ export function SyncNotice({ session, connection, summary, mode, sync }: SyncSec
   }
 
   const queuedCount = getQueuedCount(summary);
+  const mainActionType = getSyncAction(summary, mode).type;
   // The main button sends the queue itself unless it offers a new upload.
-  const needsSyncButton = queuedCount > 0 && getSyncAction(summary, mode).type === 'upload';
+  const needsSyncButton = queuedCount > 0 && mainActionType === 'upload';
   const action = needsSyncButton
     ? { label: t('erp.sync.syncQueue'), onPress: () => sync.startSync({ type: 'sync' }) }
     : undefined;
@@ -39,5 +40,12 @@ export function SyncNotice({ session, connection, summary, mode, sync }: SyncSec
     const text = queuedCount > 0 ? t('erp.sync.staysQueued', { error: errorText }) : errorText;
     return <Notice tone="red" icon="cloud-off" text={text} action={action} />;
   }
-  return action ? <Notice icon="clock" text={t('erp.sync.queued', { count: queuedCount })} action={action} /> : null;
+  if (action) return <Notice icon="clock" text={t('erp.sync.queued', { count: queuedCount })} action={action} />;
+
+  if (mainActionType !== 'none' || summary.failedCount > 0) return null;
+  return summary.draftSentCount + summary.appliedCount > 0 ? (
+    <Notice tone="green" icon="check-circle" text={t('erp.sync.allUploaded')} />
+  ) : (
+    <Notice text={t('erp.sync.nothingCounted')} />
+  );
 }

@@ -12,7 +12,6 @@ import { showSnackbar } from '../../store/snackbarStore';
 import { useReloadSessions } from '../sessions/useActiveSession';
 import { useAppContext } from '../useAppContext';
 import { useCancellableMutation, type CancellableMutation } from '../useCancellableMutation';
-import { useFormatters } from '../useFormatters';
 import { useShowErpError } from './useShowErpError';
 
 export type ErpImportMutation = CancellableMutation<void, ProductScope>;
@@ -20,17 +19,12 @@ export type ErpImportMutation = CancellableMutation<void, ProductScope>;
 /** Creates a session from `locations` and opens its Dashboard. */
 export function useImportSession(locations: readonly ErpLocation[]): ErpImportMutation {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
   const context = useAppContext();
   const navigation = useNavigation();
   const reloadSessions = useReloadSessions();
   return useCancellableMutation<void, ProductScope>({
     mutationFn: async (scope, progressOptions) => {
-      const name = t('erp.import.sessionName', {
-        location: locations[0]?.name ?? '',
-        count: locations.length - 1,
-        date: formatShortDate(context.clock.getTime()),
-      });
+      const name = t('erp.import.sessionName', { location: locations[0]?.name ?? '', count: locations.length - 1 });
       const client = await openSavedConnection(context, progressOptions);
       await importSession(
         context,

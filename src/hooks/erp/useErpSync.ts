@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '../../domain/erpConnection';
@@ -10,6 +10,7 @@ import { syncSession } from '../../services/erp/syncSession';
 import type { UploadTotals } from '../../services/erp/upload/uploadQueue';
 import { useErpSyncStore, type RunningSync } from '../../store/erpSyncStore';
 import { hideSnackbar, showSnackbar } from '../../store/snackbarStore';
+import { SUMMARIES_KEY } from '../queryKeys';
 import { useReloadSessions } from '../sessions/useActiveSession';
 import { useAppContext } from '../useAppContext';
 import { useShowErpError } from './useShowErpError';
@@ -27,12 +28,17 @@ export interface ErpSync {
 export function useErpSync(sessionId: string): ErpSync {
   const context = useAppContext();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const reloadSessions = useReloadSessions();
   const showErpError = useShowErpError();
   const runningSync = useErpSyncStore((state) => state.runningSync);
 
   const { mutate, error } = useMutation<UploadTotals, Error, { request: SyncRequest } & ProgressOptions>({
-    mutationFn: ({ request, ...progressOptions }) => syncSession(context, sessionId, request, progressOptions),
+    mutationFn: ({ request, ...progressOptions }) =>
+      syncSession(context, sessionId, request, {
+        ...progressOptions,
+        onGroupStored: () => void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY }),
+      }),
     onSuccess: useShowUploadTotals(),
     onError: (syncError) => {
       const isShownOnScreen = navigation.isFocused() && !isConnectionError(getErrorCode(syncError));

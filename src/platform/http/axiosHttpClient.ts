@@ -8,26 +8,32 @@ export const REQUEST_TIMEOUT_MS = 30_000;
 export function createAxiosHttpClient(instance: AxiosInstance, timeoutMs: number = REQUEST_TIMEOUT_MS): HttpClient {
   return {
     async sendRequest({ method, url, headers, body, signal }) {
+      throwIfCancelled(signal);
+      // axios reports its own timeout through the abort reason, which React Native's AbortController drops.
+      const controller = new AbortController();
+      const abortRequest = (): void => controller.abort();
+      const timeoutId = setTimeout(abortRequest, timeoutMs);
+      signal?.addEventListener('abort', abortRequest);
       try {
         const { status, data } = await instance.request<unknown>({
           method,
           url,
           headers,
           data: body,
-          signal,
-          timeout: timeoutMs,
-          transitional: { clarifyTimeoutError: true },
+          signal: controller.signal,
           maxRedirects: 0,
           validateStatus: null,
         });
         return { status, body: data };
-      } catch (error) {
-        throwIfCancelled(signal);
+      } catch {
         // An axios error holds the request's headers and body, which contain credentials, so it is not kept as a cause.
-        const isTimeout = error instanceof Error && 'code' in error && error.code === 'ETIMEDOUT';
-        throw isTimeout
+        throwIfCancelled(signal);
+        throw controller.signal.aborted
           ? new AppError('server_timeout', `${method} request exceeded timeoutMs=${timeoutMs}`)
           : new AppError('server_unreachable', `${method} request received no response`);
+      } finally {
+        clearTimeout(timeoutId);
+        signal?.removeEventListener('abort', abortRequest);
       }
     },
   };

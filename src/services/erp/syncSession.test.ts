@@ -125,7 +125,7 @@ describe('syncSession', () => {
     const controller = new AbortController();
     erp.runDuringNextWrite(() => controller.abort());
 
-    await expect(erp.runSync({ type: 'upload', mode: 'apply' }, controller)).rejects.toMatchObject({
+    await expect(erp.runSync({ type: 'upload', mode: 'apply' }, { signal: controller.signal })).rejects.toMatchObject({
       code: 'cancelled',
     });
     expect(erp.getStock(2)).toBe(10);

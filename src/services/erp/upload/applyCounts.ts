@@ -1,7 +1,14 @@
 import { applyQuantity, clearDraft, writeDraft } from '../../../api/stockWrites';
 import { roundQuantity, sumQuants } from '../../../domain/erpStock';
-import { getOwnDraft, type CountedErpItem, type UploadPlan } from '../../../domain/uploadPlan';
-import { buildFailure, getAppliedServerState, storeResults, type GroupContext, type ItemResult } from './itemResults';
+import type { CountedErpItem, UploadPlan } from '../../../domain/uploadPlan';
+import {
+  buildFailure,
+  getAppliedServerState,
+  getPlannedServerState,
+  storeResults,
+  type GroupContext,
+  type ItemResult,
+} from './itemResults';
 import { fetchItemQuants, planUploads } from './readStock';
 import { sendWrites } from './sendWrites';
 
@@ -44,13 +51,16 @@ function addIdempotencyKey(plan: UploadPlan, newKey: string): ApplyPlan {
   return { ...plan, idempotencyKey: earlierKey ?? newKey };
 }
 
-function buildConflictResult({ item, currentQty }: UploadPlan): ItemResult {
-  return buildFailure(item, 'stock_moved', { conflictQty: currentQty });
+function buildConflictResult(plan: UploadPlan): ItemResult {
+  const failure = buildFailure(plan.item, 'stock_moved', { conflictQty: plan.currentQty });
+  return { ...failure, serverState: getPlannedServerState(plan) };
 }
 
-function buildUnconfirmedResult({ item, quant, targetQty, idempotencyKey }: ApplyPlan): ItemResult {
-  const draftQty = quant ? getOwnDraft(item, quant) : targetQty;
-  return { item, serverState: { draftQty, unconfirmedQty: targetQty, idempotencyKey } };
+function buildUnconfirmedResult(plan: ApplyPlan): ItemResult {
+  const { item, quant, targetQty, idempotencyKey } = plan;
+  const serverState = { ...getPlannedServerState(plan), unconfirmedQty: targetQty, idempotencyKey };
+  // Without a quant a draft is sent first, and an interruption can leave it behind.
+  return { item, serverState: quant ? serverState : { ...serverState, draftQty: targetQty } };
 }
 
 function buildAppliedResult({ item, targetQty }: UploadPlan): ItemResult {

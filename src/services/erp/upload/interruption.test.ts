@@ -2,6 +2,7 @@ import { createSeededRandom } from '../../../../dev/samples/random';
 import { isDraftOutdated } from '../../../../test/fakeOdoo/state';
 import { runCleanups } from '../../../../test/support/cleanup';
 import { createErpSession, type ErpTestSession } from '../../../../test/support/erpSession';
+import { TRANSPORT_VERSIONS } from '../../../../test/support/odooServer';
 import type { SyncMode } from '../../../domain/syncState';
 
 const SEED = Number(process.env.TEST_SEED ?? 20270109);
@@ -66,38 +67,35 @@ async function answerConflicts(erp: ErpTestSession, productId: number) {
   }
 }
 
-describe.each([15, 17, 19].flatMap((majorVersion) => [false, true].map((commits) => ({ majorVersion, commits }))))(
-  'an upload to Odoo $majorVersion that is interrupted at each request (server commits: $commits)',
-  (options) => {
-    it('applies each adjustment once and overwrites no delivery', async () => {
-      const requestCount = await interruptEachRequest({ ...options, mode: 'apply' }, async (erp, getShippedUnits) => {
-        for (const { productId, counted, adjustment } of CASES) {
-          await answerConflicts(erp, productId);
+describe.each(
+  TRANSPORT_VERSIONS.flatMap((majorVersion) => [false, true].map((commits) => ({ majorVersion, commits }))),
+)('an upload to Odoo $majorVersion that is interrupted at each request (server commits: $commits)', (options) => {
+  it('applies each adjustment once and overwrites no delivery', async () => {
+    const requestCount = await interruptEachRequest({ ...options, mode: 'apply' }, async (erp, getShippedUnits) => {
+      for (const { productId, counted, adjustment } of CASES) {
+        await answerConflicts(erp, productId);
 
-          const moves = erp.odoo.state.moves.filter(
-            (move) => move.productId === productId && move.quantityChange !== 0,
-          );
-          expect(moves.map(({ quantityChange }) => quantityChange)).toEqual(adjustment === 0 ? [] : [adjustment]);
-          expect(erp.getStock(productId)).toBe(counted - getShippedUnits(productId));
-          expect(erp.getDraft(productId)).toBeNull();
-          expect((await erp.getItem(productId)).syncState).toBe('applied');
-        }
-      });
-
-      expect(requestCount).toBeGreaterThan(15);
+        const moves = erp.odoo.state.moves.filter((move) => move.productId === productId && move.quantityChange !== 0);
+        expect(moves.map(({ quantityChange }) => quantityChange)).toEqual(adjustment === 0 ? [] : [adjustment]);
+        expect(erp.getStock(productId)).toBe(counted - getShippedUnits(productId));
+        expect(erp.getDraft(productId)).toBeNull();
+        expect((await erp.getItem(productId)).syncState).toBe('applied');
+      }
     });
 
-    it('leaves each draft with its counted difference, flagged where stock moved', async () => {
-      const requestCount = await interruptEachRequest({ ...options, mode: 'draft' }, async (erp, getShippedUnits) => {
-        for (const { productId, counted, adjustment } of CASES) {
-          const quants = erp.listQuants(productId);
-          expect(quants).toMatchObject([{ draft: { quantity: counted, difference: adjustment } }]);
-          expect(quants.some((quant) => isDraftOutdated(erp.odoo.state, quant))).toBe(getShippedUnits(productId) !== 0);
-          expect((await erp.getItem(productId)).syncState).toBe('draft_sent');
-        }
-      });
+    expect(requestCount).toBeGreaterThan(15);
+  });
 
-      expect(requestCount).toBeGreaterThan(12);
+  it('leaves each draft with its counted difference, flagged where stock moved', async () => {
+    const requestCount = await interruptEachRequest({ ...options, mode: 'draft' }, async (erp, getShippedUnits) => {
+      for (const { productId, counted, adjustment } of CASES) {
+        const quants = erp.listQuants(productId);
+        expect(quants).toMatchObject([{ draft: { quantity: counted, difference: adjustment } }]);
+        expect(quants.some((quant) => isDraftOutdated(erp.odoo.state, quant))).toBe(getShippedUnits(productId) !== 0);
+        expect((await erp.getItem(productId)).syncState).toBe('draft_sent');
+      }
     });
-  },
-);
+
+    expect(requestCount).toBeGreaterThan(12);
+  });
+});

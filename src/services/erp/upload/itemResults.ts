@@ -5,7 +5,7 @@ import { getWritableSession } from '../../../database/sessions';
 import type { Item } from '../../../domain/item';
 import type { Quantity } from '../../../domain/quantity';
 import { NO_UNCONFIRMED_WRITE, type ErpFields, type SyncFailureReason } from '../../../domain/syncState';
-import { isErpItem, type ErpItem } from '../../../domain/uploadPlan';
+import { getOwnDraft, isErpItem, type ErpItem, type UploadPlan } from '../../../domain/uploadPlan';
 import type { ServiceContext } from '../../context';
 
 /** What the steps that upload one group of items share. */
@@ -26,6 +26,11 @@ export interface ItemResult {
 
 export function buildFailure(item: Item, reason: SyncFailureReason, details?: ItemResult['outcome']): ItemResult {
   return { item, outcome: { syncState: 'failed', syncFailureReason: reason, ...details } };
+}
+
+/** What the read before a write has shown. */
+export function getPlannedServerState({ item, quant, baselineQty }: UploadPlan): ItemResult['serverState'] {
+  return { baselineQty, draftQty: getOwnDraft(item, quant) };
 }
 
 export function getAppliedServerState(appliedQty: Quantity): ItemResult['serverState'] {

@@ -1,8 +1,8 @@
 import { markDraftOutdated, writeDraft } from '../../../api/stockWrites';
 import { listAttributableQuants } from '../../../domain/erpStock';
 import { NO_UNCONFIRMED_WRITE } from '../../../domain/syncState';
-import { getOwnDraft, type CountedErpItem, type UploadPlan } from '../../../domain/uploadPlan';
-import { storeResults, type GroupContext, type ItemResult } from './itemResults';
+import type { CountedErpItem, UploadPlan } from '../../../domain/uploadPlan';
+import { getPlannedServerState, storeResults, type GroupContext, type ItemResult } from './itemResults';
 import { fetchItemQuants, planUploads } from './readStock';
 import { sendWrites } from './sendWrites';
 
@@ -27,8 +27,9 @@ export async function sendDrafts(context: GroupContext, items: readonly CountedE
   await storeResults(context, confirmedPlans.map(buildSentResult));
 }
 
-function buildUnconfirmedResult({ item, quant, targetQty }: UploadPlan): ItemResult {
-  return { item, serverState: { draftQty: getOwnDraft(item, quant), unconfirmedQty: targetQty, idempotencyKey: null } };
+function buildUnconfirmedResult(plan: UploadPlan): ItemResult {
+  const serverState = { ...getPlannedServerState(plan), unconfirmedQty: plan.targetQty, idempotencyKey: null };
+  return { item: plan.item, serverState };
 }
 
 function buildSentResult({ item, targetQty }: UploadPlan): ItemResult {

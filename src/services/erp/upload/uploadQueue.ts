@@ -1,12 +1,14 @@
 import { fetchLocations } from '../../../api/locations';
 import type { OdooClient } from '../../../api/odooClient';
 import { splitIntoBatches } from '../../../database/bulkWrites';
+import type { Database } from '../../../database/database';
 import { listItemsByIds } from '../../../database/items';
 import { getSession, getWritableSession, updateSession } from '../../../database/sessions';
 import { listQueueEntries } from '../../../database/syncQueue';
 import { groupBy } from '../../../domain/groupBy';
 import type { Item } from '../../../domain/item';
 import type { ProgressOptions } from '../../../domain/progress';
+import type { Timestamp } from '../../../domain/time';
 import { isErpItem } from '../../../domain/uploadPlan';
 import type { ServiceContext } from '../../context';
 import { assertSessionServer } from '../connection';
@@ -19,7 +21,12 @@ const GROUP_ITEM_COUNT = 25;
 
 type UploadContext = Pick<ServiceContext, 'database' | 'clock' | 'random'>;
 
-interface UploadRequest extends Pick<ProgressOptions, 'onProgress'> {
+export interface UploadListeners extends Pick<ProgressOptions, 'onProgress'> {
+  /** Called when the results of a group of items are in the database. */
+  onGroupStored?: () => void;
+}
+
+interface UploadRequest extends UploadListeners {
   sessionId: string;
   /** The queued items to send. `null` sends the whole queue. */
   itemIds: readonly string[] | null;
@@ -32,22 +39,16 @@ export interface UploadTotals {
 
 /** Sends queued items one after another. It rejects at the first error that concerns more than one item. */
 export function uploadQueue(context: UploadContext, client: OdooClient, request: UploadRequest): Promise<UploadTotals> {
-  const { database, clock } = context;
-  return runWithSyncLock(database, async () => {
-    assertSessionServer(await getSession(database, request.sessionId), client.account);
-    const totals = await uploadGroups(context, client, request);
-    await database.runTransaction(async (transaction) => {
-      const session = await getWritableSession(transaction, request.sessionId);
-      await updateSession(transaction, { ...session, erpLastSyncAt: clock.getTime() });
-    });
-    return totals;
+  return runWithSyncLock(context.database, async () => {
+    assertSessionServer(await getSession(context.database, request.sessionId), client.account);
+    return uploadGroups(context, client, request);
   });
 }
 
 async function uploadGroups(
-  { database, random }: UploadContext,
+  { database, clock, random }: UploadContext,
   client: OdooClient,
-  { sessionId, itemIds, onProgress }: UploadRequest,
+  { sessionId, itemIds, onProgress, onGroupStored }: UploadRequest,
 ): Promise<UploadTotals> {
   // Odoo accepts writes to an archived location, so the locations are read again before each upload.
   const companyIdsByLocationId = new Map((await fetchLocations(client)).map(({ id, companyId }) => [id, companyId]));
@@ -70,10 +71,18 @@ async function uploadGroups(
       const uploadedItems = await listItemsByIds(database, groupIds);
       totals.syncedCount += uploadedItems.filter(isSynced).length;
       totals.failedCount += uploadedItems.filter((item) => item.syncState === 'failed').length;
+      await storeSyncTime(database, sessionId, clock.getTime());
       groupIds.forEach(onItemSent);
+      onGroupStored?.();
     }
   }
   return totals;
+}
+
+function storeSyncTime(database: Database, sessionId: string, erpLastSyncAt: Timestamp): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await updateSession(transaction, { ...(await getWritableSession(transaction, sessionId)), erpLastSyncAt });
+  });
 }
 
 function failMissingLocations(context: GroupContext, items: readonly Item[]): Promise<void> {
