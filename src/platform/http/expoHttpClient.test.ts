@@ -1,12 +1,10 @@
-import { fetch } from 'expo/fetch';
-
 import { REQUEST_TIMEOUT_MS } from './axiosHttpClient';
 import { expoHttpClient } from './expoHttpClient';
 import type { HttpRequest } from './types';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
-const fetchMock = fetch as jest.Mock<Promise<unknown>, [Request, RequestInit]>;
+const fetchMock = jest.requireMock<{ fetch: jest.Mock<Promise<unknown>, [Request, RequestInit]> }>('expo/fetch').fetch;
 const REQUEST: HttpRequest = { method: 'POST', url: 'https://erp.example.com/jsonrpc', body: { id: 1 } };
 
 function mockResponse(status: number, text: string) {
