@@ -11,7 +11,7 @@ export function readFixture(fileName: string) {
 export function buildWorkbook(sheetsByName: Record<string, unknown[][] | WorkSheet>, bookType: BookType = 'xlsx') {
   const workbook = utils.book_new();
   for (const [name, sheet] of Object.entries(sheetsByName)) {
-    utils.book_append_sheet(workbook, Array.isArray(sheet) ? utils.aoa_to_sheet(sheet as unknown[][]) : sheet, name);
+    utils.book_append_sheet(workbook, Array.isArray(sheet) ? utils.aoa_to_sheet(sheet) : sheet, name);
   }
   return write(workbook, { type: 'buffer', bookType, bookSST: true }) as Buffer;
 }

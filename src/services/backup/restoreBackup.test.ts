@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import type { ItemSeed } from '../../../dev/seedSession';
 import { createPickedFile, TEST_START_TIME } from '../../../test/support/fakes';
 import { buildWorkbook, readFixture } from '../../../test/support/importFiles';
 import { readBackup, readContent } from '../../../test/support/importServices';

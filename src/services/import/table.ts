@@ -46,7 +46,8 @@ export function listSampleCells({ headers, rows }: Table, header: string, maxCou
 function findHeaderIndex(rows: readonly Row[]): number {
   const textRows = rows.map(({ cells }) => cells.map(readText).filter(isHeaderText));
   const fieldCounts = textRows.map(countKnownFields);
-  const scores = Math.max(...fieldCounts) >= MIN_KNOWN_FIELD_COUNT ? fieldCounts : textRows.map(({ length }) => length);
+  const hasKnownHeaders = Math.max(...fieldCounts) >= MIN_KNOWN_FIELD_COUNT;
+  const scores = hasKnownHeaders ? fieldCounts : textRows.map((texts) => texts.length + countKnownFields(texts));
   return scores.indexOf(Math.max(...scores));
 }
 

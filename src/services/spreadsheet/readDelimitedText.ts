@@ -3,12 +3,13 @@ import { read, type ParsingOptions, type WorkBook } from 'xlsx';
 
 import { AppError } from '../../domain/errors';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_ROW_COUNT = 50;
+// The comma is last, because it is the one most likely to be part of a value.
+const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_CHARACTER_COUNT = 16_384;
 
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[^\r\n]*(?:\r\n|\r|\n)/i;
 const LINE_ENDING_PATTERN = /\r\n?/g;
+const QUOTED_CELL_PATTERN = /(^|[\t;|,]) ?(?:"[^"]*"?)+/gm;
 const QUOTED_MULTILINE_PATTERN = /^"[^\r\n]*[\r\n]/;
 
 export function readDelimitedText(fileText: string, options: ParsingOptions): WorkBook {
@@ -23,20 +24,30 @@ export function readDelimitedText(fileText: string, options: ParsingOptions): Wo
   return workbook;
 }
 
-/** Selects the delimiter that splits the most sample rows into the same number of cells. */
+/**
+ * Selects the delimiter that occurs in the most consecutive lines. The guesses of SheetJS and Papa Parse
+ * use averages, which title rows and decimal commas distort.
+ */
 function detectDelimiter(text: string): string {
-  const sample = text.slice(0, SAMPLE_CHARACTER_COUNT).replace(LINE_ENDING_PATTERN, '\n');
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT });
-    const cellCounts = data.map((cells) => cells.length).filter((cellCount) => cellCount > 1);
-    return [...new Set(cellCounts)].map((cellCount) => ({
-      delimiter,
-      cellCount,
-      rowCount: cellCounts.filter((otherCount) => otherCount === cellCount).length,
-    }));
-  });
-  candidates.sort((first, second) => second.rowCount - first.rowCount || second.cellCount - first.cellCount);
+  const sample = text.slice(0, SAMPLE_CHARACTER_COUNT).replace(QUOTED_CELL_PATTERN, '$1');
+  const lines = sample.split(/[\r\n]/).filter((line) => line.trim() !== '');
+  const candidates = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    lineCount: countConsecutiveLines(lines, delimiter),
+    partCount: sample.split(delimiter).length,
+  })).filter(({ lineCount }) => lineCount > 0);
+  candidates.sort((first, second) => second.lineCount - first.lineCount || second.partCount - first.partCount);
   return candidates[0]?.delimiter ?? ',';
+}
+
+function countConsecutiveLines(lines: readonly string[], delimiter: string): number {
+  let lineCount = 0;
+  let maxLineCount = 0;
+  for (const line of lines) {
+    lineCount = line.includes(delimiter) ? lineCount + 1 : 0;
+    maxLineCount = Math.max(maxLineCount, lineCount);
+  }
+  return maxLineCount;
 }
 
 /** SheetJS recognizes an opening quote only directly after the delimiter. A quote inside a cell never matches. */

@@ -66,6 +66,18 @@ describe('readWorksheets', () => {
     expect(readCells('REFERENCE,Désignation,Quantite\n1,1,1')?.[0]).toContain('Désignation');
   });
 
+  it('decodes Windows-1252 that has a single accent', () => {
+    expect(readCells(Buffer.from('sku,name,qty\nA,Jalapeño,1', 'latin1'))?.[1]).toContain('Jalapeño');
+  });
+
+  it.each([
+    ['commas in title rows and decimals', 'Stock, North\nJan 9, 2027\nsku;qty\nA;2,5\nB;1,5', ['B', '1,5']],
+    ['semicolons in a multi-line cell', 'sku,style\nA,"a;\nb;\nc;\nd;"\nB,none', ['B', 'none']],
+    ['semicolons in every data row', 'sku,tags\nA,a;b;c\nB,d;e;f', ['B', 'd;e;f']],
+  ])('finds the delimiter despite %s', (_description, content, expectedLastRow) => {
+    expect(readCells(content)?.at(-1)).toEqual(expectedLastRow);
+  });
+
   it('reads .xls text that continues across records', () => {
     const rows = Array.from({ length: 600 }, (_value, index) => [`Product with a long name ${index}`]);
 
