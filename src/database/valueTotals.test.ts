@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { addTestSession, createTestContext, createTestSession } from '../../test/support/testSession';
 import { MAX_UNIT_COST, toUnitCost } from '../domain/money';
 import { MAX_QUANTITY, toQuantity } from '../domain/quantity';
-import { writeCounts } from '../services/counting/writeCounts';
 import { updateItems } from './items';
 import { getValueTotals } from './valueTotals';
 
@@ -64,12 +63,10 @@ describe('getValueTotals', () => {
       fc.asyncProperty(fc.array(rowArbitrary), async (rows) => {
         const seeds = rows.map(({ newQty, ...seed }) => seed);
         const { session, items } = await addTestSession(context, seeds);
-        const changes = items.map((item) => ({
-          item,
-          newQty: rows[item.position]?.newQty ?? null,
-          method: 'manual' as const,
-        }));
-        await context.database.runTransaction((transaction) => writeCounts(transaction, context, changes));
+        const recountedItems = items.map((item) => ({ ...item, countedQty: rows[item.position]?.newQty ?? null }));
+        await context.database.runTransaction((transaction) =>
+          updateItems(transaction, recountedItems, ['countedQty']),
+        );
 
         const varianceValues = rows.map(
           ({ expectedQty, newQty, unitCost }) => BigInt((newQty ?? expectedQty) - expectedQty) * BigInt(unitCost ?? 0),

@@ -1,5 +1,4 @@
 import { splitIntoBatches } from '../../../database/bulkWrites';
-import type { SqlReader } from '../../../database/database';
 import { forEachItemBatch } from '../../../database/itemPages';
 import { runUntilCancelled } from '../../../domain/cancellation';
 import type { StandardFilter } from '../../../domain/filters';
