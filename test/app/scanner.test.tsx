@@ -99,6 +99,20 @@ describe('rapid mode off', () => {
     expect(await getCountedUnits('BX-100')).toBeNull();
   });
 
+  it('does not save a numeric code that is scanned into the full form as the count', async () => {
+    const { scanWithHandheld, getCountedUnits } = await openScanner({
+      items: [{ sku: '1001' }],
+      settings: { isRapidScanEnabled: false },
+    });
+    await scanWithHandheld('1001');
+
+    await enterText('Counted quantity', '1001');
+    fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+    await flushUpdates();
+
+    expect(await getCountedUnits('1001')).toBeNull();
+  });
+
   it('returns to the camera after saving', async () => {
     const { scanWithCamera } = await openScanner({ items, settings: { isRapidScanEnabled: false } });
     await scanWithCamera(EAN_13);
