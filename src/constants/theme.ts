@@ -1,5 +1,4 @@
 import type { TextStyle } from 'react-native';
-import { moderateScale } from 'react-native-size-matters';
 
 export type ToneName = 'brand' | 'neutral' | 'green' | 'yellow' | 'orange' | 'red';
 
@@ -101,7 +100,6 @@ export const SIZES = {
   touchTarget: 48,
   button: 52,
   iconTile: 36,
-  tabBar: Math.round(moderateScale(62, 0.2)),
   /** Keeps a column readable on a tablet. */
   maxContentWidth: 640,
 } as const;

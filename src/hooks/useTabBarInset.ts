@@ -1,6 +1,9 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { moderateScale } from 'react-native-size-matters';
 
-import { SIZES, SPACING } from '../constants/theme';
+import { SPACING } from '../constants/theme';
+
+export const TAB_BAR_HEIGHT: number = Math.round(moderateScale(62, 0.2));
 
 /** The distance from the bottom of the screen that keeps a control clear of the home indicator. */
 export function useBottomInset(): number {
@@ -9,5 +12,5 @@ export function useBottomInset(): number {
 
 /** The distance from the bottom of the screen that keeps content clear of the floating tab bar. */
 export function useTabBarInset(): number {
-  return useBottomInset() + SIZES.tabBar + SPACING.md;
+  return useBottomInset() + TAB_BAR_HEIGHT + SPACING.md;
 }

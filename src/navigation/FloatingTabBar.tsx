@@ -13,7 +13,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../components/ui/AppText';
 import { Touchable } from '../components/ui/Touchable';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../constants/theme';
-import { useBottomInset } from '../hooks/useTabBarInset';
+import { TAB_BAR_HEIGHT, useBottomInset } from '../hooks/useTabBarInset';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import type { TabParamList } from './routes';
 
@@ -81,7 +81,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
-    height: SIZES.tabBar,
+    height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     borderRadius: RADIUS.banner,
     backgroundColor: colors.primaryContainer,
