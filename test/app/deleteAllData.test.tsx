@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findActiveSessionId } from '../../src/database/sessions';
 import { openDatabase } from '../../src/services/startup/openDatabase';
+import { useErpSyncStore } from '../../src/store/erpSyncStore';
 import { registerCleanup } from '../support/cleanup';
 import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
 import type { TestDependencies } from '../support/testDependencies';
@@ -68,6 +69,17 @@ describe('"Delete all data"', () => {
     await confirmDeletion();
 
     expect(await secureStorage.getSecret('erpApiKey')).toBeNull();
+  });
+
+  it('stops a running ERP sync', async () => {
+    const stopSync = jest.fn();
+    useErpSyncStore.setState({ runningSync: { sessionId: 'session', fraction: 0.5, stopSync } });
+    registerCleanup(() => useErpSyncStore.setState({ runningSync: null }));
+    await openConfirmation();
+
+    await confirmDeletion();
+
+    expect(stopSync).toHaveBeenCalledTimes(1);
   });
 
   it('deletes the report files', async () => {

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/time';
 import { changeAppState } from '../support/appState';
-import { openTab, renderApp, restartApp } from '../support/renderApp';
+import { registerCleanup } from '../support/cleanup';
+import { openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { expireSubscription } from '../support/subscription';
 
 // The fake store's subscription lasts 30 days, and the grace period adds 3.
@@ -47,14 +48,41 @@ describe('a cached subscription while the store is unreachable', () => {
   });
 
   it('locks without user input when the grace period ends while the app is open', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    registerCleanup(() => jest.useRealTimers());
     const { clock } = await renderOfflineSubscriber();
-    clock.advanceTime(USABLE_DURATION_MS - 50);
+    clock.advanceTime(USABLE_DURATION_MS - 30_000);
     await changeAppState('active');
     expect(screen.getByText('Renewal due')).toBeOnTheScreen();
 
-    clock.advanceTime(51);
+    clock.advanceTime(30_001);
+    await act(() => jest.advanceTimersByTimeAsync(30_001));
 
-    expect(await screen.findByText('Premium ended')).toBeOnTheScreen();
+    expect(screen.getByText('Premium ended')).toBeOnTheScreen();
+  });
+});
+
+describe('a premium screen that is open when the subscription lapses', () => {
+  async function expireWithScannerOpen() {
+    const context = await renderApp({ subscription: 'active', items: [{ sku: 'BX-100' }] });
+    await openTab('Count');
+    await pressButton('Scan');
+    await expireSubscription(context);
+  }
+
+  it('locks', async () => {
+    await expireWithScannerOpen();
+
+    expect(screen.getByRole('heading', { name: 'This is a Premium feature' })).toBeOnTheScreen();
+  });
+
+  it('unlocks after a new purchase', async () => {
+    await expireWithScannerOpen();
+
+    await pressButton('See Premium');
+    await pressButton('Subscribe');
+
+    expect(await screen.findByRole('button', { name: 'Close scanner' })).toBeOnTheScreen();
   });
 });
 

@@ -23,6 +23,9 @@ test('the offer for a tapped feature', async ({ page }) => {
 
   await clickButton(page, 'Restore purchases');
   await captureScreen(page, 'paywall-nothing-to-restore', 'No subscription to restore');
+
+  await clickButton(page, 'Subscribe');
+  await captureScreen(page, 'paywall-continued', 'Premium is unlocked');
 });
 
 test('a slow store', async ({ page }) => {

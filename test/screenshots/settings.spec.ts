@@ -23,6 +23,9 @@ test('settings of a premium user', async ({ page }) => {
   await scrollToEnd(page);
   await clickButton(page, 'Delete all data');
   await captureScreen(page, 'settings-delete', 'Delete all data?');
+
+  await clickButton(page, 'Delete everything');
+  await captureScreen(page, 'settings-deleted', 'Start your first count');
 });
 
 test('settings in the grace period, on a small phone', async ({ page }) => {

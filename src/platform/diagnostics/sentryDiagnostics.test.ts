@@ -25,7 +25,8 @@ const COMMON_FIELDS = {
 };
 const OS_CONTEXT = { name: 'ios', version: expect.any(String) };
 
-const fetchMock = jest.fn(async (_url: string, _request: { body: string }) => ({ status: 200, headers: new Map() }));
+const fetchMock = jest.fn<Promise<object>, [string, { body: string }]>();
+fetchMock.mockResolvedValue({ status: 200, headers: new Map() });
 Object.assign(globalThis, { fetch: fetchMock });
 
 function startWithDsn(sentryDsn: string | null = 'https://key@localhost/1') {
