@@ -1,11 +1,35 @@
 import { screen } from '@testing-library/react-native';
 
+import { BATCH_ROW_COUNT } from '../../src/database/bulkWrites';
+import { getSessionTotals } from '../../src/database/totals';
+import type { DatabaseOpener } from '../../src/platform/database/types';
 import { countItem } from '../support/counting';
 import { findSessionHeader, listCardLabels } from '../support/dashboard';
 import { buildItemSeed, ONE_ITEM_PER_STATUS } from '../support/itemSeeds';
-import { openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { flushUpdates, launchApp, openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { createTestSession } from '../support/testSession';
 
 const MATCHING_ITEM = buildItemSeed('Green item', 10, 10);
+
+/** Delays the read of every item page after the first until `resumeReads` is called. */
+function pauseAfterFirstPage(opener: DatabaseOpener) {
+  let resumeReads = () => {};
+  const resumed = new Promise<void>((resolve) => (resumeReads = resolve));
+  const databaseOpener: DatabaseOpener = {
+    ...opener,
+    async openConnection(hexKey) {
+      const connection = await opener.openConnection(hexKey);
+      return {
+        ...connection,
+        async getAll(sql, parameters) {
+          if (sql.includes('(position) > (')) await resumed;
+          return connection.getAll(sql, parameters);
+        },
+      };
+    },
+  };
+  return { databaseOpener, resumeReads };
+}
 
 describe('Finish', () => {
   it('leaves pending items uncounted by default', async () => {
@@ -27,6 +51,23 @@ describe('Finish', () => {
 
     await findSessionHeader('January stocktake, In review');
     expect(await listCardLabels()).toEqual(expect.arrayContaining(['Pending: 0', 'Critical: 2']));
+  });
+
+  it('can be cancelled between batches of a large session', async () => {
+    const itemCount = BATCH_ROW_COUNT + 1;
+    const { context, database, sessionId } = await createTestSession(Array.from({ length: itemCount }, () => ({})));
+    const { databaseOpener, resumeReads } = pauseAfterFirstPage(context.databaseOpener);
+    await launchApp({ ...context, databaseOpener });
+    await pressButton('Finish count');
+    await pressControl('radio', /^Count as 0/);
+    await pressButton('Finish and review');
+
+    await pressButton('Cancel');
+    resumeReads();
+    await flushUpdates();
+
+    await screen.findByRole('button', { name: 'Finish and review', disabled: false });
+    expect((await getSessionTotals(database, sessionId)).pending).toBe(itemCount);
   });
 
   it('offers no choice when every item is counted', async () => {
