@@ -3,12 +3,13 @@ import type { SqlConnection } from '../platform/database/types';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
 
-// synchronous=FULL makes an acknowledged count survive a power loss. A negative cache_size is in KiB.
+// synchronous=FULL makes an acknowledged count survive a power loss.
+// A negative cache_size is in KiB. It holds a session of 50,000 items, so a bulk write encrypts each page once.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
-  PRAGMA cache_size = -32768;
+  PRAGMA cache_size = -65536;
   PRAGMA journal_size_limit = 8388608;
 `;
 

@@ -55,10 +55,17 @@ type TextKeys = Record<(typeof TEXT_KEY_COLUMNS)[number], string>;
 type VarianceKeys = Record<(typeof VARIANCE_KEY_COLUMNS)[number], number>;
 
 /** An item with the derived columns that queries filter and sort by. */
-export type ItemRow = Item & TextKeys & VarianceKeys & ValueColumns;
+export type ItemRow = QuantityRow & TextKeys;
+
+/** An item with only the derived columns that depend on its quantities. */
+export type QuantityRow = Item & VarianceKeys & ValueColumns;
 
 export function toItemRow(item: Item): ItemRow {
-  return { ...item, ...getTextKeys(item), ...getVarianceKeys(item), ...getValueColumns(item) };
+  return Object.assign(toQuantityRow(item), getTextKeys(item));
+}
+
+export function toQuantityRow(item: Item): QuantityRow {
+  return { ...item, ...getVarianceKeys(item), ...getValueColumns(item) };
 }
 
 function getTextKeys({ sku, name, barcode, locationName }: Item): TextKeys {

@@ -9,9 +9,10 @@ import {
   TEXT_KEY_COLUMNS,
   TEXT_KEY_SOURCES,
   toItemRow,
+  toQuantityRow,
   VARIANCE_KEY_COLUMNS,
   VARIANCE_KEY_SOURCES,
-  type ItemRow,
+  type QuantityRow,
 } from './itemColumns';
 import { VALUE_COLUMN_SOURCES, VALUE_COLUMNS } from './valueColumns';
 import { insertVocabulary } from './vocabulary';
@@ -60,11 +61,14 @@ export async function updateItems(
   items: readonly Item[],
   fields: readonly (keyof Item)[],
 ): Promise<void> {
-  const columns: (keyof ItemRow)[] = [...fields];
-  if (fields.some((field) => TEXT_KEY_SOURCES.includes(field))) columns.push(...TEXT_KEY_COLUMNS);
+  const columns: (keyof QuantityRow)[] = [...fields];
   if (fields.some((field) => VARIANCE_KEY_SOURCES.includes(field))) columns.push(...VARIANCE_KEY_COLUMNS);
   if (fields.some((field) => VALUE_COLUMN_SOURCES.includes(field))) columns.push(...VALUE_COLUMNS);
-  await updateRows(transaction, 'items', columns, items.map(toItemRow));
+  if (fields.some((field) => TEXT_KEY_SOURCES.includes(field))) {
+    await updateRows(transaction, 'items', [...columns, ...TEXT_KEY_COLUMNS], items.map(toItemRow));
+  } else {
+    await updateRows(transaction, 'items', columns, items.map(toQuantityRow));
+  }
   if (fields.includes('name')) await insertVocabulary(transaction, items);
 }
 
