@@ -12,6 +12,8 @@ export interface LaunchOptions extends DatabaseFaults {
   sessions?: SessionSample[];
   /** The route that throws when it opens. */
   crashingScreenName?: string;
+  /** The emulated text size setting. 2 is 200%. */
+  fontScale?: number;
   hideControls?: boolean;
 }
 
