@@ -80,7 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.md,
   },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
-  pendingDot: { borderWidth: 1.5, borderColor: colors.border },
+  pendingDot: { borderWidth: 1.5, borderColor: colors.textSecondary },
   texts: { flex: 1, gap: SPACING.xs },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   detailsText: { flexShrink: 1 },

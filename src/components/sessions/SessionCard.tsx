@@ -63,11 +63,11 @@ export function SessionCard({ session, totals, onSelected }: SessionCardProps): 
             {statusText}
           </AppText>
         </View>
-        <View style={styles.progressRow}>
-          <View aria-hidden style={styles.progressBar}>
+        <View style={styles.progress}>
+          <View aria-hidden>
             <ProgressBar label={progressText} height={6} fraction={getCompletionPercent(totals) / 100} />
           </View>
-          <AppText variant="secondary" color="neutral" isTabular style={styles.shrinkingText}>
+          <AppText variant="secondary" color="neutral" isTabular>
             {progressText}
           </AppText>
         </View>
@@ -100,8 +100,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   titles: { paddingRight: SIZES.touchTarget - SPACING.md },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   shrinkingText: { flexShrink: 1 },
-  progressRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
-  progressBar: { width: '40%' },
+  progress: { gap: SPACING.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   menu: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));
