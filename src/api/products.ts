@@ -1,3 +1,4 @@
+import { isCurrencyCode } from '../domain/currency';
 import { MAX_UNIT_COST, toUnitCost, type UnitCost } from '../domain/money';
 import type { OdooClient } from './odooClient';
 import { fetchFieldDefinition, fetchRecords, searchRecords } from './records';
@@ -39,7 +40,6 @@ const PRODUCT_FIELDS = [
   'company_id',
   'standard_price',
 ];
-const CURRENCY_CODE_PATTERN = /^[A-Z]{3}$/;
 
 /** Returns the products that `companyId` can stock, archived ones included. `standard_price` depends on the company. */
 export async function fetchProducts(client: OdooClient, companyId: number, onPage?: () => void): Promise<ErpProduct[]> {
@@ -94,5 +94,5 @@ export async function fetchTracking(client: OdooClient, productIds: number[]): P
 export async function fetchCurrencyCode(client: OdooClient, companyId: number): Promise<string | null> {
   const companies = await fetchRecords(client, 'res.company', [companyId], ['currency_id']);
   const { label } = readReference(readRecord(companies[0]).currency_id);
-  return CURRENCY_CODE_PATTERN.test(label) ? label : null;
+  return isCurrencyCode(label) ? label : null;
 }

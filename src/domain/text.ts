@@ -2,10 +2,14 @@ const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const DIGIT_SEQUENCE_PATTERN = /\d+/g;
 
+export function isPrintableAscii(text: string): boolean {
+  return !NON_ASCII_PATTERN.test(text);
+}
+
 /** Removes case and accents, so that "Crème" equals "creme". */
 export function normalizeText(text: string): string {
   // String.normalize is a native call on Hermes, and most product text does not need it.
-  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  if (isPrintableAscii(text)) return text.toLowerCase();
   return text.normalize('NFKD').toLowerCase().replace(COMBINING_ACCENT_PATTERN, '');
 }
 

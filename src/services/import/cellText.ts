@@ -1,6 +1,6 @@
+import { isPrintableAscii } from '../../domain/text';
 import type { Cell } from '../spreadsheet/worksheet';
 
-const NON_ASCII_PATTERN = /[^ -~]/;
 const ZERO_WIDTH_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const CONTROL_OR_SPECIAL_SPACE_PATTERN = /[\x00-\x1f\x7f\u00a0\u202f]+/g;
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
@@ -9,7 +9,7 @@ const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 export function readText(cell: Cell | undefined): string {
   if (cell === undefined) return '';
   const text = String(cell);
-  if (!NON_ASCII_PATTERN.test(text)) return text.trim();
+  if (isPrintableAscii(text)) return text.trim();
   return text.normalize('NFC').replace(ZERO_WIDTH_PATTERN, '').replace(CONTROL_OR_SPECIAL_SPACE_PATTERN, ' ').trim();
 }
 

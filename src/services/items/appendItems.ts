@@ -36,3 +36,14 @@ export async function appendItems(
   }
   return items;
 }
+
+export async function appendItem(
+  transaction: Transaction,
+  context: ServiceContext,
+  sessionId: string,
+  newItem: NewItem,
+): Promise<Item> {
+  const [item] = await appendItems(transaction, context, sessionId, [newItem]);
+  if (!item) throw new Error(`appendItems returned no item for sessionId=${sessionId}`);
+  return item;
+}

@@ -7,7 +7,7 @@ import { AppError } from '../../domain/errors';
 import type { Item } from '../../domain/item';
 import { normalizeText } from '../../domain/text';
 import type { ServiceContext } from '../context';
-import { appendItems } from './appendItems';
+import { appendItem } from './appendItems';
 
 const EDITABLE_FIELDS = ['sku', 'name', 'barcode', 'unit', 'locationName', 'expectedQty'] as const;
 
@@ -29,8 +29,7 @@ export function addManualItem(
     if (duplicate) return { status: 'duplicate', item: duplicate };
 
     const locationName = await resolveLocationName(transaction, sessionId, fields.locationName);
-    const [item] = await appendItems(transaction, context, sessionId, [{ ...fields, locationName, origin: 'manual' }]);
-    if (!item) throw new Error(`appendItems returned no item for sessionId=${sessionId}`);
+    const item = await appendItem(transaction, context, sessionId, { ...fields, locationName, origin: 'manual' });
     return { status: 'saved', item };
   });
 }
