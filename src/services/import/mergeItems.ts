@@ -1,10 +1,9 @@
 import { splitIntoBatches } from '../../database/bulkWrites';
 import { updateItems } from '../../database/items';
 import { getWritableSession, updateSession } from '../../database/sessions';
-import { throwIfCancelled } from '../../domain/errors';
 import { groupBy } from '../../domain/groupBy';
 import type { Item } from '../../domain/item';
-import type { ProgressOptions } from '../../domain/progress';
+import { createBatchProgress, type ProgressOptions } from '../../domain/progress';
 import type { ServiceContext } from '../context';
 import { appendItems } from '../items/appendItems';
 import { listSessionItems } from '../items/listSessionItems';
@@ -39,19 +38,19 @@ export function mergeItems(
   context: ServiceContext,
   sessionId: string,
   incomingItems: readonly ImportItem[],
-  { signal, onProgress }: ProgressOptions = {},
+  progressOptions: ProgressOptions = {},
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const session = await getWritableSession(transaction, sessionId);
     const { newItems, changedItems } = planMerge(await listSessionItems(transaction, sessionId), incomingItems);
-    const writes = [
-      ...splitIntoBatches(changedItems).map((batch) => () => updateItems(transaction, batch, ['name', 'expectedQty'])),
-      ...splitIntoBatches(newItems).map((batch) => () => appendItems(transaction, context, sessionId, batch)),
-    ];
-    for (const [index, writeBatch] of writes.entries()) {
-      await writeBatch();
-      onProgress?.((index + 1) / writes.length);
-      throwIfCancelled(signal);
+    const completeBatch = createBatchProgress(changedItems.length + newItems.length, progressOptions);
+    for (const batch of splitIntoBatches(changedItems)) {
+      await updateItems(transaction, batch, ['name', 'expectedQty']);
+      completeBatch(batch.length);
+    }
+    for (const batch of splitIntoBatches(newItems)) {
+      await appendItems(transaction, context, sessionId, batch);
+      completeBatch(batch.length);
     }
     await updateSession(transaction, { ...session, updatedAt: context.clock.getTime() });
   });

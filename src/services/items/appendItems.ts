@@ -2,10 +2,9 @@ import { splitIntoBatches } from '../../database/bulkWrites';
 import type { Transaction } from '../../database/database';
 import { getNextPosition, insertItems } from '../../database/items';
 import { getWritableSession } from '../../database/sessions';
-import { throwIfCancelled } from '../../domain/errors';
 import { getBatchRowId } from '../../domain/ids';
 import { DEFAULT_ITEM_FIELDS, type Item, type NewItem } from '../../domain/item';
-import type { ProgressOptions } from '../../domain/progress';
+import { createBatchProgress, type ProgressOptions } from '../../domain/progress';
 import type { ServiceContext } from '../context';
 
 /** Stores `newItems` as pending items at the end of the session's file order, and returns them in the same order. */
@@ -14,7 +13,7 @@ export async function appendItems(
   context: ServiceContext,
   sessionId: string,
   newItems: readonly NewItem[],
-  { signal, onProgress }: ProgressOptions = {},
+  progressOptions: ProgressOptions = {},
 ): Promise<Item[]> {
   await getWritableSession(transaction, sessionId);
   const firstPosition = await getNextPosition(transaction, sessionId);
@@ -27,12 +26,10 @@ export async function appendItems(
     position: firstPosition + index,
   }));
 
-  let storedItemCount = 0;
+  const completeBatch = createBatchProgress(items.length, progressOptions);
   for (const batch of splitIntoBatches(items)) {
     await insertItems(transaction, batch);
-    storedItemCount += batch.length;
-    onProgress?.(storedItemCount / items.length);
-    throwIfCancelled(signal);
+    completeBatch(batch.length);
   }
   return items;
 }

@@ -5,9 +5,9 @@ import type { ProgressOptions } from '../../domain/progress';
 import type { CountSession } from '../../domain/session';
 import type { ServiceContext } from '../context';
 import { appendItems } from '../items/appendItems';
+import { visitItemBatches } from '../items/visitItemBatches';
 import { addSession } from './addSession';
 import { getSessionForAction } from './changeSession';
-import { visitItemBatches } from './visitItemBatches';
 
 /** The choices that the user makes for a session that does not come from an import. */
 export type SessionOptions = Pick<CountSession, 'name' | 'countMode'>;

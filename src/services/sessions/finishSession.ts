@@ -4,8 +4,8 @@ import type { ProgressOptions } from '../../domain/progress';
 import type { PendingItemPolicy } from '../../domain/sessionActions';
 import type { ServiceContext } from '../context';
 import { writeCounts, type CountChange } from '../counting/writeCounts';
+import { visitItemBatches } from '../items/visitItemBatches';
 import { getSessionForAction } from './changeSession';
-import { visitItemBatches } from './visitItemBatches';
 
 /** Moves a session to review. The counts of 0 and the new status are stored in one transaction. */
 export function finishSession(
