@@ -1,6 +1,6 @@
 import type { ProgressOptions } from '../../../domain/progress';
 
-const READ_SHARE = 0.8;
+const READ_FRACTION = 0.8;
 const HALFWAY_PAGE_COUNT = 6;
 
 interface ImportProgress {
@@ -14,8 +14,8 @@ export function splitImportProgress({ signal, onProgress }: ProgressOptions): Im
   return {
     onPage() {
       pageCount += 1;
-      onProgress?.((READ_SHARE * pageCount) / (pageCount + HALFWAY_PAGE_COUNT));
+      onProgress?.((READ_FRACTION * pageCount) / (pageCount + HALFWAY_PAGE_COUNT));
     },
-    storeOptions: { signal, onProgress: (fraction) => onProgress?.(READ_SHARE + (1 - READ_SHARE) * fraction) },
+    storeOptions: { signal, onProgress: (fraction) => onProgress?.(READ_FRACTION + (1 - READ_FRACTION) * fraction) },
   };
 }

@@ -1,15 +1,16 @@
 import { applyQuantity, clearDraft, writeDraft } from '../../../api/stockWrites';
 import { roundQuantity, sumQuants } from '../../../domain/erpStock';
 import type { CountedErpItem, UploadPlan } from '../../../domain/uploadPlan';
+import type { GroupContext } from './groupContext';
 import {
   buildFailure,
   getAppliedServerState,
   getPlannedServerState,
   storeResults,
-  type GroupContext,
   type ItemResult,
 } from './itemResults';
-import { fetchItemQuants, planUploads } from './readStock';
+import { planUploads } from './planUploads';
+import { fetchItemQuants } from './readStock';
 import { sendWrites } from './sendWrites';
 
 interface ApplyPlan extends UploadPlan {

@@ -1,4 +1,3 @@
-import type { CompanyClient } from '../../../api/stockWrites';
 import { ERP_COLUMNS } from '../../../database/itemColumns';
 import { listItemsByIds, updateItems } from '../../../database/items';
 import { getWritableSession } from '../../../database/sessions';
@@ -6,14 +5,7 @@ import type { Item } from '../../../domain/item';
 import type { Quantity } from '../../../domain/quantity';
 import { NO_UNCONFIRMED_WRITE, type ErpFields, type SyncFailureReason } from '../../../domain/syncState';
 import { getOwnDraft, isErpItem, type ErpItem, type UploadPlan } from '../../../domain/uploadPlan';
-import type { ServiceContext } from '../../context';
-
-/** What the steps that upload one group of items share. */
-export interface GroupContext extends Pick<ServiceContext, 'database' | 'random'> {
-  client: CompanyClient;
-  sessionId: string;
-  onItemSent: (itemId: string) => void;
-}
+import type { GroupContext } from './groupContext';
 
 export interface ItemResult {
   /** The item as it was when the step began. */

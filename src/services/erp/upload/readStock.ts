@@ -1,10 +1,7 @@
 import type { OdooClient } from '../../../api/odooClient';
-import { fetchTracking } from '../../../api/products';
 import { fetchQuants } from '../../../api/stockReads';
-import { mergeDuplicateQuants } from '../../../api/stockWrites';
-import { createQuantLookup, hasDuplicateQuants, type QuantLookup } from '../../../domain/erpStock';
-import { planUpload, type CountedErpItem, type ErpItem, type UploadPlan } from '../../../domain/uploadPlan';
-import { buildFailure, storeResults, type GroupContext, type ItemResult } from './itemResults';
+import { createQuantLookup, type QuantLookup } from '../../../domain/erpStock';
+import type { ErpItem } from '../../../domain/uploadPlan';
 
 export function listProductIds(items: readonly ErpItem[]): number[] {
   return [...new Set(items.map((item) => item.erpProductId))];
@@ -13,29 +10,4 @@ export function listProductIds(items: readonly ErpItem[]): number[] {
 export async function fetchItemQuants(client: OdooClient, items: readonly ErpItem[]): Promise<QuantLookup> {
   const locationIds = [...new Set(items.map((item) => item.erpLocationId))];
   return createQuantLookup(await fetchQuants(client, { locationIds, productIds: listProductIds(items) }));
-}
-
-/** The read before a draft or an apply. It fails the items that cannot be written, and returns plans for the rest. */
-export async function planUploads(context: GroupContext, items: readonly CountedErpItem[]): Promise<UploadPlan[]> {
-  const { client } = context;
-  const trackingByProductId = await fetchTracking(client, listProductIds(items));
-  let getQuants = await fetchItemQuants(client, items);
-  if (items.some((item) => hasDuplicateQuants(getQuants(item)))) {
-    await mergeDuplicateQuants(client);
-    getQuants = await fetchItemQuants(client, items);
-  }
-
-  const plans: UploadPlan[] = [];
-  const failures: ItemResult[] = [];
-  for (const item of items) {
-    const isTracked = trackingByProductId.get(item.erpProductId);
-    const planOrReason =
-      isTracked === undefined
-        ? 'product_missing'
-        : planUpload(item, { isTracked, quants: getQuants(item) }, client.decimalCount);
-    if (typeof planOrReason === 'string') failures.push(buildFailure(item, planOrReason));
-    else plans.push(planOrReason);
-  }
-  await storeResults(context, failures);
-  return plans;
 }

@@ -2,13 +2,8 @@ import { fetchAdjustedStockKeys } from '../../../api/stockReads';
 import { getStockKey } from '../../../domain/erpStock';
 import { groupBy } from '../../../domain/groupBy';
 import { getTargetQuantity, isCountedErpItem, type ErpItem } from '../../../domain/uploadPlan';
-import {
-  getAppliedServerState,
-  reloadQueuedItems,
-  storeResults,
-  type GroupContext,
-  type ItemResult,
-} from './itemResults';
+import type { GroupContext } from './groupContext';
+import { getAppliedServerState, reloadQueuedItems, storeResults, type ItemResult } from './itemResults';
 import { listProductIds } from './readStock';
 
 /**

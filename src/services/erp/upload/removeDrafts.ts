@@ -1,8 +1,9 @@
-import { clearDraft } from '../../../api/stockWrites';
 import type { OdooClient } from '../../../api/odooClient';
+import { clearDraft } from '../../../api/stockWrites';
 import { NO_UNCONFIRMED_WRITE } from '../../../domain/syncState';
 import { getOwnDraft, type ErpItem } from '../../../domain/uploadPlan';
-import { storeResults, type GroupContext, type ItemResult } from './itemResults';
+import type { GroupContext } from './groupContext';
+import { storeResults, type ItemResult } from './itemResults';
 import { fetchItemQuants } from './readStock';
 import { sendWrites } from './sendWrites';
 

@@ -2,8 +2,10 @@ import { markDraftOutdated, writeDraft } from '../../../api/stockWrites';
 import { listAttributableQuants } from '../../../domain/erpStock';
 import { NO_UNCONFIRMED_WRITE } from '../../../domain/syncState';
 import type { CountedErpItem, UploadPlan } from '../../../domain/uploadPlan';
-import { getPlannedServerState, storeResults, type GroupContext, type ItemResult } from './itemResults';
-import { fetchItemQuants, planUploads } from './readStock';
+import type { GroupContext } from './groupContext';
+import { getPlannedServerState, storeResults, type ItemResult } from './itemResults';
+import { planUploads } from './planUploads';
+import { fetchItemQuants } from './readStock';
 import { sendWrites } from './sendWrites';
 
 /** Items that the read-back does not confirm stay queued. */

@@ -1,6 +1,7 @@
 import { AppError } from '../../../domain/errors';
 import type { Item } from '../../../domain/item';
-import { buildFailure, reloadQueuedItems, storeResults, type GroupContext } from './itemResults';
+import type { GroupContext } from './groupContext';
+import { buildFailure, reloadQueuedItems, storeResults } from './itemResults';
 
 /**
  * Calls `sendWrite` for one entry at a time, and returns the entries that the server accepted.

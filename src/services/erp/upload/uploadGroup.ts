@@ -1,6 +1,7 @@
 import { isCountedErpItem, type ErpItem } from '../../../domain/uploadPlan';
 import { applyCounts } from './applyCounts';
-import { buildFailure, reloadQueuedItems, storeResults, type GroupContext } from './itemResults';
+import type { GroupContext } from './groupContext';
+import { buildFailure, reloadQueuedItems, storeResults } from './itemResults';
 import { recoverAppliedItems } from './recoverAppliedItems';
 import { removeDrafts } from './removeDrafts';
 import { sendDrafts } from './sendDrafts';

@@ -13,7 +13,8 @@ import { isErpItem } from '../../../domain/uploadPlan';
 import type { ServiceContext } from '../../context';
 import { assertSessionServer } from '../connection';
 import { runWithSyncLock } from '../syncLock';
-import { buildFailure, storeResults, type GroupContext } from './itemResults';
+import type { GroupContext } from './groupContext';
+import { buildFailure, storeResults } from './itemResults';
 import { uploadGroup } from './uploadGroup';
 
 // Movement between a group's first read and its last write is undetected, so a group is small.

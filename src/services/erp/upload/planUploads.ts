@@ -1,0 +1,32 @@
+import { fetchTracking } from '../../../api/products';
+import { mergeDuplicateQuants } from '../../../api/stockWrites';
+import { hasDuplicateQuants } from '../../../domain/erpStock';
+import { planUpload, type CountedErpItem, type UploadPlan } from '../../../domain/uploadPlan';
+import type { GroupContext } from './groupContext';
+import { buildFailure, storeResults, type ItemResult } from './itemResults';
+import { fetchItemQuants, listProductIds } from './readStock';
+
+/** The read before a draft or an apply. It fails the items that cannot be written, and returns plans for the rest. */
+export async function planUploads(context: GroupContext, items: readonly CountedErpItem[]): Promise<UploadPlan[]> {
+  const { client } = context;
+  const trackingByProductId = await fetchTracking(client, listProductIds(items));
+  let getQuants = await fetchItemQuants(client, items);
+  if (items.some((item) => hasDuplicateQuants(getQuants(item)))) {
+    await mergeDuplicateQuants(client);
+    getQuants = await fetchItemQuants(client, items);
+  }
+
+  const plans: UploadPlan[] = [];
+  const failures: ItemResult[] = [];
+  for (const item of items) {
+    const isTracked = trackingByProductId.get(item.erpProductId);
+    const planOrReason =
+      isTracked === undefined
+        ? 'product_missing'
+        : planUpload(item, { isTracked, quants: getQuants(item) }, client.decimalCount);
+    if (typeof planOrReason === 'string') failures.push(buildFailure(item, planOrReason));
+    else plans.push(planOrReason);
+  }
+  await storeResults(context, failures);
+  return plans;
+}
