@@ -1,11 +1,6 @@
-import type { Item } from '../domain/item';
 import type { SyncSummary } from '../domain/syncSummary';
 import type { SqlReader } from './database';
-import { ITEM_SELECT_LIST } from './itemColumns';
-import { PAGE_SIZE } from './itemPages';
 import { ERP_ITEM_CONDITION, RETRYABLE_CONDITION, UPLOAD_CONDITIONS } from './syncQueue';
-
-export type SyncIssueKind = 'failed' | 'excluded';
 
 const COUNT_CONDITIONS: Record<Exclude<keyof SyncSummary, 'excludedCount'>, string> = {
   unsentCount: `countedQty IS NOT NULL AND uploadRestriction IS NULL AND syncState = 'none'`,
@@ -25,11 +20,6 @@ const COUNT_SELECT_LIST: string = Object.entries(COUNT_CONDITIONS)
   .map(([name, condition]) => `count(*) FILTER (WHERE ${condition}) AS ${name}`)
   .join(', ');
 
-const ISSUE_CONDITIONS: Record<SyncIssueKind, string> = {
-  failed: `${ERP_ITEM_CONDITION} AND syncState = 'failed'`,
-  excluded: 'sessionId = ? AND (baselineQty IS NULL OR uploadRestriction IS NOT NULL)',
-};
-
 export async function getSyncSummary(reader: SqlReader, sessionId: string): Promise<SyncSummary> {
   const summary = await reader.getFirst<SyncSummary>(
     `SELECT ${COUNT_SELECT_LIST},
@@ -40,17 +30,4 @@ export async function getSyncSummary(reader: SqlReader, sessionId: string): Prom
   );
   if (!summary) throw new Error(`The aggregate query returned no row for sessionId=${sessionId}`);
   return summary;
-}
-
-/** Returns one page of the items after `afterPosition`, in file order. */
-export function listSyncIssues(
-  reader: SqlReader,
-  sessionId: string,
-  kind: SyncIssueKind,
-  afterPosition: number,
-): Promise<Item[]> {
-  return reader.getAll(
-    `SELECT ${ITEM_SELECT_LIST} FROM items WHERE ${ISSUE_CONDITIONS[kind]} AND position > ? ORDER BY position LIMIT ?`,
-    [sessionId, afterPosition, PAGE_SIZE],
-  );
 }

@@ -7,7 +7,8 @@ import {
 } from '@tanstack/react-query';
 
 import { PAGE_SIZE } from '../../database/itemPages';
-import { getSyncSummary, listSyncIssues, type SyncIssueKind } from '../../database/syncSummary';
+import { listSyncIssues, type SyncIssueKind } from '../../database/syncIssues';
+import { getSyncSummary } from '../../database/syncSummary';
 import type { Item } from '../../domain/item';
 import type { SyncSummary } from '../../domain/syncSummary';
 import { getSummaryKey } from '../queryKeys';
