@@ -6,9 +6,6 @@ export const SPELLING_WORD_PATTERN = /[a-zß-öø-\u1fff]{3,}/g;
 // Each term becomes an SQL condition, and SQLite limits the depth of an expression.
 const MAX_SEARCH_LENGTH = 200;
 
-const BARCODE_PATTERN = /^\d{8,14}$/;
-const SKU_PATTERN = /^\S*\d\S*$/;
-
 /** An item matches a search when it contains every term, in any order. */
 export function listSearchTerms(searchText: string): string[] {
   return normalizeText(searchText).slice(0, MAX_SEARCH_LENGTH).match(/\S+/g) ?? [];
@@ -16,11 +13,4 @@ export function listSearchTerms(searchText: string): string[] {
 
 export function listSpellingWords(text: string): string[] {
   return normalizeText(text).match(SPELLING_WORD_PATTERN) ?? [];
-}
-
-/** Assigns `searchText` to the fields of a new item that it most likely names. */
-export function getItemPrefill(searchText: string): { sku?: string; name?: string; barcode?: string } {
-  const text = searchText.trim();
-  if (BARCODE_PATTERN.test(text)) return { sku: text, barcode: text };
-  return SKU_PATTERN.test(text) ? { sku: text } : { name: text };
 }

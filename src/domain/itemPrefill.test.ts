@@ -1,4 +1,4 @@
-import { getItemPrefill } from './search';
+import { getItemPrefill } from './itemPrefill';
 
 describe('getItemPrefill', () => {
   it.each([
