@@ -1,26 +1,21 @@
+import type { ItemSeed } from '../../../dev/seedSession';
 import { buildItemSeed } from '../../../test/support/itemSeeds';
 import { createTestSession, getStoredItem } from '../../../test/support/testSession';
-import type { ItemSeed } from '../../../dev/seedSession';
 import { BATCH_ROW_COUNT } from '../../database/bulkWrites';
-import type { SqlReader } from '../../database/database';
-import { getItemPage } from '../../database/itemPages';
 import { insertLinkedBarcodes, listSessionLinks } from '../../database/linkedBarcodes';
 import { listSessionSummaries } from '../../database/sessionSummaries';
 import { toUnitCost } from '../../domain/money';
 import { toQuantity } from '../../domain/quantity';
-import { createFollowUpSession, type SessionOptions } from './createSession';
+import { listSessionItems } from '../items/listSessionItems';
+import { createFollowUpSession } from './createFollowUpSession';
+import type { SessionOptions } from './createSession';
 
 const OPTIONS: SessionOptions = { name: 'February stocktake', countMode: 'standard' };
-
-async function listItems(reader: SqlReader, sessionId: string) {
-  const page = await getItemPage(reader, { sessionId, filter: 'all', order: 'file' }, null, 2 * BATCH_ROW_COUNT);
-  return page.items;
-}
 
 async function createSessionPair(sourceItems: Partial<ItemSeed>[]) {
   const source = await createTestSession(sourceItems, { status: 'archived', currencyCode: 'CHF' });
   const session = await createFollowUpSession(source.context, source.sessionId, OPTIONS);
-  return { source, session, items: await listItems(source.database, session.id) };
+  return { source, session, items: await listSessionItems(source.database, session.id) };
 }
 
 describe('createFollowUpSession', () => {
@@ -75,7 +70,7 @@ describe('createFollowUpSession', () => {
   it('leaves the source items unchanged', async () => {
     const { source } = await createSessionPair([buildItemSeed('Olive oil', 10, 7)]);
 
-    expect(await listItems(source.database, source.sessionId)).toEqual(source.items);
+    expect(await listSessionItems(source.database, source.sessionId)).toEqual(source.items);
   });
 
   it('links each barcode to the copy of its item', async () => {
