@@ -1,14 +1,14 @@
 import { toUnitCost } from '../../src/domain/money';
 import { toQuantity } from '../../src/domain/quantity';
+import { splitWords } from '../../src/domain/text';
 import type { ItemSeed } from '../seedSession';
 import { createSeededRandom, type SeededRandom } from './random';
 
-const BRANDS = 'Alba Bellamy Corsa Delmar Estrella Fiorino Granero Harlow Ibiza Juniper Kestrel Lombardi'.split(' ');
-const STYLES = 'organic smoked roasted classic wholegrain spicy sweet salted dried pickled'.split(' ');
-const PRODUCTS =
-  'almonds anchovies artichokes capers chickpeas crackers espresso figs gnocchi honey lentils mustard olives paprika peppers pesto polenta sardines tagliatelle walnuts'.split(
-    ' ',
-  );
+const BRANDS = splitWords('Alba Bellamy Corsa Delmar Estrella Fiorino Granero Harlow Ibiza Juniper Kestrel Lombardi');
+const STYLES = splitWords('organic smoked roasted classic wholegrain spicy sweet salted dried pickled');
+const PRODUCTS = splitWords(`
+  almonds anchovies artichokes capers chickpeas crackers espresso figs gnocchi honey
+  lentils mustard olives paprika peppers pesto polenta sardines tagliatelle walnuts`);
 const PACK_SIZES = ['100 g', '190 g', '250 g', '400 g', '500 g', '1 kg'];
 const AISLE_COUNT = 12;
 

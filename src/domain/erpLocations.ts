@@ -1,4 +1,4 @@
-import { getSortKey, normalizeText } from './text';
+import { getSortKey, normalizeText, splitWords } from './text';
 
 export interface ErpLocation {
   id: number;
@@ -44,7 +44,7 @@ export function buildLocationTree(locations: readonly ErpLocation[]): LocationNo
 }
 
 export function searchLocations(nodes: readonly LocationNode[], searchText: string): LocationNode[] {
-  const words = normalizeText(searchText).split(/\s+/);
+  const words = splitWords(normalizeText(searchText));
   return nodes.filter((node) => words.every((word) => node.searchText.includes(word)));
 }
 

@@ -23,3 +23,7 @@ export function getSortKey(text: string): string {
     (digits) => String(digits.length).padStart(2, '0') + digits,
   );
 }
+
+export function splitWords(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}

@@ -19,12 +19,3 @@ export function readIdentifier(cell: Cell | undefined): string {
   if (text[0] === "'") return text.slice(1).trim();
   return text[0] === '=' ? text.replace(TEXT_FORMULA_PATTERN, '$1').trim() : text;
 }
-
-const PRODUCT_LABEL_PATTERN = /^\[([^\]]+)\]\s*(.+)$/;
-
-/** Splits "[SKU] Name". Returns `null` for text of any other form. */
-export function splitProductLabel(text: string): { sku: string; name: string } | null {
-  if (text[0] !== '[') return null;
-  const [, sku, name] = PRODUCT_LABEL_PATTERN.exec(text) ?? [];
-  return sku && name ? { sku: sku.trim(), name } : null;
-}

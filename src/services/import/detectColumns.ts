@@ -1,6 +1,6 @@
 import type { ColumnMapping } from '../../domain/importMapping';
-import { readText, splitProductLabel } from './cellText';
 import { getHeaderRank, type HeaderRole } from './headerSynonyms';
+import { hasProductLabels } from './productLabel';
 import { selectQuantityColumns } from './quantityColumns';
 import { listSampleCells, type Table } from './table';
 
@@ -12,10 +12,10 @@ export function detectColumns(table: Table): ColumnMapping {
   return {
     ...detectProductColumns(table),
     expectedQty: selectQuantityColumns(table.headers),
-    barcode: findFilledHeader(table, 'barcode'),
-    unit: findFilledHeader(table, 'unit'),
-    location: findFilledHeader(table, 'location'),
-    unitCost: findFilledHeader(table, 'unitCost'),
+    barcode: findPopulatedHeader(table, 'barcode'),
+    unit: findPopulatedHeader(table, 'unit'),
+    location: findPopulatedHeader(table, 'location'),
+    unitCost: findPopulatedHeader(table, 'unitCost'),
   };
 }
 
@@ -28,17 +28,12 @@ export function listMatchingHeaders(headers: readonly string[], role: HeaderRole
     .map(({ header }) => header);
 }
 
-export function hasProductLabels({ headers, rows }: Table, header: string): boolean {
-  const columnIndex = headers.indexOf(header);
-  return rows.some(({ cells }) => splitProductLabel(readText(cells[columnIndex])) !== null);
-}
-
 function getRank(role: HeaderRole, header: string): number {
   return getHeaderRank(role, header) ?? getHeaderRank(role, header.replace(ANNOTATION_PATTERN, '')) ?? Infinity;
 }
 
 /** Prefers a column that has values, so that an empty "Barcode" does not hide a filled "EAN". */
-function findFilledHeader(table: Table, role: HeaderRole, excludedHeader?: string): string | null {
+function findPopulatedHeader(table: Table, role: HeaderRole, excludedHeader?: string): string | null {
   const headers = listMatchingHeaders(table.headers, role).filter((header) => header !== excludedHeader);
   return headers.find((header) => listSampleCells(table, header, 1).length > 0) ?? headers[0] ?? null;
 }
@@ -49,5 +44,5 @@ function detectProductColumns(table: Table): Pick<ColumnMapping, 'sku' | 'name'>
     const labelHeader = listMatchingHeaders(table.headers, 'name').find((header) => hasProductLabels(table, header));
     if (labelHeader !== undefined) return { sku: labelHeader, name: labelHeader };
   }
-  return { sku: sku ?? null, name: findFilledHeader(table, 'name', sku) };
+  return { sku: sku ?? null, name: findPopulatedHeader(table, 'name', sku) };
 }

@@ -1,8 +1,9 @@
 import { groupBy } from '../../domain/groupBy';
 import type { ColumnMapping } from '../../domain/importMapping';
 import type { Cell, Row } from '../spreadsheet/worksheet';
-import { readIdentifier, readText, splitProductLabel } from './cellText';
-import { hasProductLabels, listMatchingHeaders } from './detectColumns';
+import { readIdentifier, readText } from './cellText';
+import { listMatchingHeaders } from './detectColumns';
+import { hasProductLabels, splitProductLabel } from './productLabel';
 import type { Table } from './table';
 
 // The option values that shop systems give a product without variants.

@@ -1,5 +1,5 @@
 import type { QuantityColumn } from '../../domain/importMapping';
-import { normalizeText } from '../../domain/text';
+import { normalizeText, splitWords } from '../../domain/text';
 import { getHeaderRank } from './headerSynonyms';
 import { isUnitName } from './unitNames';
 
@@ -9,15 +9,12 @@ const LOCATION_HEADER_PATTERNS = [/^(.+?) ?\[(.+)\]$/, /^(current quantity) (.+)
 const REMARK_HEADER_PATTERNS = [/^(.+?) ?\((.+)\)$/, /^(.+?)(?: [-–@] |: | at )(.+)$/];
 
 // With one of these words, a qualifier names another figure or a period instead of a location.
-const OTHER_FIGURE_PATTERN = new RegExp(
-  `\\b(?:${`new old previous last opening counted count actual physical reserved committed allocated incoming outgoing
-    ordered order sold received damaged forecast available min minimum max maximum alert reorder safety target value
-    cost price total all difference variance policy tracker management id status date quantity qty level
-    valor valeur wert valore waarde minimo maximo reservado reserve reserviert`.replace(
-    /\s+/g,
-    '|',
-  )})\\b|^(?:in|out)$|[$€£%]`,
-);
+const OTHER_FIGURE_WORDS = splitWords(`
+  new old previous last opening counted count actual physical reserved committed allocated incoming outgoing
+  ordered order sold received damaged forecast available min minimum max maximum alert reorder safety target value
+  cost price total all difference variance policy tracker management id status date quantity qty level
+  valor valeur wert valore waarde minimo maximo reservado reserve reserviert`);
+const OTHER_FIGURE_PATTERN = new RegExp(`\\b(?:${OTHER_FIGURE_WORDS.join('|')})\\b|^(?:in|out)$|[$€£%]`);
 const PERIOD_PATTERN =
   /\b20\d\d\b|\d[/.]\d+[/.]\d|^(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|q[1-4]|week \d+)$/;
 
