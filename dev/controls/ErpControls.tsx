@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../src/components/ui/AppText';
 import { Button } from '../../src/components/ui/Button';
 import { Card } from '../../src/components/ui/Card';
-import { IconButton } from '../../src/components/ui/IconButton';
 import { ListGroup } from '../../src/components/ui/ListGroup';
-import { ListRow } from '../../src/components/ui/ListRow';
 import { SectionHeader } from '../../src/components/ui/SectionHeader';
 import type { FakeOdoo } from '../../test/fakeOdoo/fakeOdoo';
-import { findOrInsertQuant, SUPPORTED_VERSIONS, type FakeProduct, type OdooState } from '../../test/fakeOdoo/state';
+import { SUPPORTED_VERSIONS } from '../../test/fakeOdoo/state';
 import { NETWORK_STATES, SERVER_STATES } from '../../test/fakeOdoo/switches';
-import { getTestLogin, STOCK_LOCATION_ID } from '../erp/exampleServer';
+import { getTestLogin } from '../erp/exampleServer';
+import { StockRow } from './StockRow';
 import { SwitchControl } from './SwitchControl';
 
 const MOVABLE_PRODUCT_COUNT = 4;
@@ -69,29 +68,5 @@ export function ErpControls({ odoo: { state, switches }, onLoadSample }: ErpCont
         ))}
       </ListGroup>
     </>
-  );
-}
-
-function StockRow({ state, product }: { state: OdooState; product: FakeProduct }): ReactElement {
-  const identity = { productId: product.id, locationId: STOCK_LOCATION_ID };
-  const [{ quantity, draft }, setShownQuant] = useState(() => findOrInsertQuant(state, identity));
-
-  function changeQuantity(quantityChange: number): void {
-    const quant = findOrInsertQuant(state, identity);
-    quant.quantity += quantityChange;
-    setShownQuant({ ...quant });
-  }
-
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={`${quantity} on hand${draft ? `, draft ${draft.quantity}` : ''}`}
-      trailing={
-        <>
-          <IconButton icon="minus" label={`Ship one: ${product.name}`} onPress={() => changeQuantity(-1)} />
-          <IconButton icon="plus" label={`Receive one: ${product.name}`} onPress={() => changeQuantity(1)} />
-        </>
-      }
-    />
   );
 }

@@ -1,4 +1,3 @@
-import { getItemPage } from '../../src/database/itemPages';
 import { getSession, updateSession } from '../../src/database/sessions';
 import type { Item } from '../../src/domain/item';
 import { toQuantity, type Quantity } from '../../src/domain/quantity';
@@ -6,11 +5,11 @@ import type { CountSession } from '../../src/domain/session';
 import { writeCounts, type CountChange } from '../../src/services/counting/writeCounts';
 import { openSavedConnection, testAndSaveConnection, type ErpContext } from '../../src/services/erp/connection';
 import { importSession } from '../../src/services/erp/import/importSession';
+import { listSessionItems } from '../../src/services/items/listSessionItems';
 import { FEATURED_ITEMS } from '../samples/groceryItems';
 import { getTestLogin, STOCK_LOCATION_ID, type TestLoginName } from './exampleServer';
 
 const MAX_COUNTED_POSITION = 120;
-const MAX_ITEM_COUNT = 1000;
 
 export interface ErpSessionSeed extends Partial<Pick<CountSession, 'countMode' | 'status'>> {
   erpLogin: TestLoginName;
@@ -26,7 +25,7 @@ export async function seedErpSession(context: ErpContext, seed: ErpSessionSeed):
   const { id: sessionId } = await importSession(context, await openSavedConnection(context), request);
 
   await context.database.runTransaction(async (transaction) => {
-    const { items } = await getItemPage(transaction, { sessionId, filter: 'all', order: 'file' }, null, MAX_ITEM_COUNT);
+    const items = await listSessionItems(transaction, sessionId);
     const changes = items
       .map((item): CountChange => ({ item, newQty: getSeededCount(item, seed), method: 'manual' }))
       .filter(({ newQty }) => newQty !== null);

@@ -58,7 +58,7 @@ async function createContext(): Promise<ServiceContext> {
 }
 
 async function uploadCount(context: ServiceContext, client: OdooClient, sessionId: string, sku: string): Promise<void> {
-  const quantity = parseQuantity(options.count ?? '', '.').quantity ?? null;
+  const { quantity } = parseQuantity(options.count ?? '', '.');
   if (quantity === null) throw new Error('--sku requires --count with a valid quantity');
   const [item, ...otherItems] = await listItemsBySku(context.database, sessionId, sku);
   if (!item || otherItems.length > 0) throw new Error(`sku=${sku} must match exactly one product`);

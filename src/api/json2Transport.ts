@@ -18,7 +18,7 @@ export function createJson2Transport({ httpClient, credentials, signal }: Transp
     // No method that the app calls returns a string, so a string is a body that is not JSON.
     if (status === 200 && typeof body !== 'string') return body;
     if (isRecord(body) && typeof body.name === 'string') throw createExceptionError(body, status, apiKey);
-    if (status === 404) throw new AppError('erp_database_unknown', 'JSON-2 answered status=404 without an exception');
+    if (status === 404) throw new AppError('erp_database_unknown', 'JSON-2 returned status=404 without an exception');
     throw createStatusError(status);
   }
 

@@ -35,7 +35,7 @@ export async function connectToOdoo(options: TransportOptions): Promise<OdooClie
   const member: GroupMember = { callMethod, majorVersion, uid: await fetchUserId() };
 
   // JSON-2 does not transmit the login, so another user's key would otherwise be accepted.
-  const users = await fetchRecords(member, 'res.users', [member.uid], ['login', 'company_id', 'company_ids']);
+  const users = await fetchRecords(member, 'res.users', [member.uid], ['login', 'company_id']);
   const user = readRecord(users[0]);
   if (readText(user.login).toLowerCase() !== login.toLowerCase()) {
     throw new AppError('erp_login_mismatch', `The login of uid=${member.uid} differs from credentials.login`);

@@ -34,13 +34,13 @@ export function createFakeOdoo(state: OdooState): FakeOdoo {
       if (network === 'offline') return null;
       odoo.requests.push(request);
       if (network === 'slow') await new Promise((resolve) => setTimeout(resolve, slowDelayMs));
-      return odoo.interceptRequest(request, () => answerRequest(odoo, request));
+      return odoo.interceptRequest(request, () => executeRequest(odoo, request));
     },
   };
   return odoo;
 }
 
-function answerRequest(server: OdooServer, request: FakeRequest): FakeOutcome {
+function executeRequest(server: OdooServer, request: FakeRequest): FakeOutcome {
   const { switches, calls } = server;
   if (switches.server === 'wifi_portal') return createHtmlResponse(200);
   if (switches.server === 'rate_limited') return createHtmlResponse(429);

@@ -5,7 +5,7 @@ import {
   mergeDuplicateQuants,
   writeDraftDifference,
   type CallContext,
-  type Environment,
+  type CallEnvironment,
   type QuantValues,
 } from './quantMethods';
 import { getRecordLister, matchesDomain, pickFields, type Domain } from './records';
@@ -29,7 +29,7 @@ export interface ModelCall extends MethodArguments {
   method: string;
 }
 
-export function callModelMethod(environment: Environment, call: ModelCall): unknown {
+export function callModelMethod(environment: CallEnvironment, call: ModelCall): unknown {
   const { state, switches, user, context } = environment;
   const { ids = [], domain = [], fields = [] } = call;
   const listRecords = getRecordLister(state, call.model);
@@ -60,7 +60,7 @@ export function callModelMethod(environment: Environment, call: ModelCall): unkn
 }
 
 /** `action_apply_inventory` is deliberately absent, so a client that calls it fails its tests. */
-function callQuantMethod(environment: Environment, { method, ids = [], vals, vals_list = [] }: ModelCall) {
+function callQuantMethod(environment: CallEnvironment, { method, ids = [], vals, vals_list = [] }: ModelCall) {
   const { state } = environment;
   const clearMethod =
     state.majorVersion >= 17 ? 'action_clear_inventory_quantity' : 'action_set_inventory_quantity_to_zero';
@@ -80,7 +80,7 @@ function callQuantMethod(environment: Environment, { method, ids = [], vals, val
   }
 }
 
-function hasGroup({ state, user }: Environment, { ids, group_ext_id }: ModelCall) {
+function hasGroup({ state, user }: CallEnvironment, { ids, group_ext_id }: ModelCall) {
   const requiresIds = state.majorVersion >= 18;
   if (requiresIds !== (ids !== undefined)) throw new OdooException('builtins.TypeError', 'Wrong has_group arguments');
   if (!state.hasInventoryApp) return false;

@@ -23,10 +23,21 @@ export interface OdooServer {
   calls: ModelCall[];
 }
 
+type ExecuteArguments = [
+  database: string,
+  uid: number,
+  apiKey: string,
+  model: string,
+  method: string,
+  positionalValues: unknown[],
+  keywordArguments: MethodArguments,
+];
+
+// Request bodies are cast without validation, because only the app and the recordings send them.
 type RpcCall =
   | { method: 'version' }
   | { method: 'authenticate'; args: [database: string, login: string, apiKey: string] }
-  | { method: 'execute_kw'; args: [string, number, string, string, string, unknown[], MethodArguments] };
+  | { method: 'execute_kw'; args: ExecuteArguments };
 
 const POSITIONAL_NAMES: Record<string, string[]> = { create: ['vals_list'], write: ['ids', 'vals'] };
 
@@ -40,8 +51,8 @@ export function createJsonResponse(status: number, body: unknown): FakeResponse 
 
 export function routeRequest(server: OdooServer, request: FakeRequest): FakeResponse {
   const { majorVersion } = server.state;
-  if (request.path === '/jsonrpc') return answerJsonRpc(server, request);
-  if (majorVersion >= 19 && request.path.startsWith('/json/2/')) return answerJson2(server, request);
+  if (request.path === '/jsonrpc') return handleJsonRpcRequest(server, request);
+  if (majorVersion >= 19 && request.path.startsWith('/json/2/')) return handleJson2Request(server, request);
   if (majorVersion >= 19 && request.path === '/web/version') {
     return createJsonResponse(200, { version: `${majorVersion}.0`, version_info: getVersionInfo(majorVersion) });
   }
@@ -61,7 +72,7 @@ function executeCall({ state, switches, calls }: OdooServer, user: FakeUser, cal
   return callModelMethod({ state, switches, user, context: call.context ?? {} }, call);
 }
 
-function answerJson2(server: OdooServer, { path, headers, body }: FakeRequest) {
+function handleJson2Request(server: OdooServer, { path, headers, body }: FakeRequest) {
   const { database } = server.state;
   if ((headers['x-odoo-database'] ?? database) !== database) return createHtmlResponse(404);
   try {
@@ -76,7 +87,7 @@ function answerJson2(server: OdooServer, { path, headers, body }: FakeRequest) {
   }
 }
 
-function answerJsonRpc(server: OdooServer, request: FakeRequest) {
+function handleJsonRpcRequest(server: OdooServer, request: FakeRequest) {
   const { majorVersion } = server.state;
   const { id, params } = JSON.parse(request.body) as { id: number; params: RpcCall };
   try {

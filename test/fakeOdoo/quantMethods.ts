@@ -17,7 +17,7 @@ export interface CallContext {
   inventory_name?: string;
 }
 
-export interface Environment {
+export interface CallEnvironment {
   state: OdooState;
   switches: OdooSwitches;
   user: FakeUser;
@@ -41,12 +41,12 @@ function getExistingRecord<Row extends { id: number }>(rows: Row[], id: number) 
 }
 
 /** Every row is validated first, because one invalid row rolls back the whole call. */
-export function createQuants(environment: Environment, rows: QuantValues[]) {
+export function createQuants(environment: CallEnvironment, rows: QuantValues[]) {
   for (const row of rows) validateRow(environment, row);
   return rows.map((row) => createQuant(environment, row).id);
 }
 
-function validateRow({ state, switches, user }: Environment, row: QuantValues) {
+function validateRow({ state, switches, user }: CallEnvironment, row: QuantValues) {
   if (user.role === 'none') {
     throw new OdooException('odoo.exceptions.AccessError', "You are not allowed to create 'Quants' records.");
   }
@@ -62,7 +62,7 @@ function validateRow({ state, switches, user }: Environment, row: QuantValues) {
   }
 }
 
-function createQuant(environment: Environment, row: QuantValues) {
+function createQuant(environment: CallEnvironment, row: QuantValues) {
   const { state, switches, context } = environment;
   const identity = {
     productId: row.product_id,
@@ -89,7 +89,7 @@ function setDraft(quant: FakeQuant, quantity: number) {
   quant.draft = { quantity, difference: quantity - quant.quantity };
 }
 
-function applyQuantity({ state, user, context }: Environment, quant: FakeQuant, quantity: number) {
+function applyQuantity({ state, user, context }: CallEnvironment, quant: FakeQuant, quantity: number) {
   if (quantity === quant.quantity && state.majorVersion >= 17) return;
   const needsLot = getExistingRecord(state.products, quant.productId).tracking && !quant.lotId;
   if (needsLot && state.majorVersion <= 18) return setDraft(quant, quantity);
