@@ -48,13 +48,13 @@ export function ItemCounter({ session, storedItem, sequence }: ItemCounterProps)
     requestSave({ item, operation, annotation: form.annotation, destination });
   }
 
-  function saveEntry(type: 'add' | 'replace', destination: SaveDestination): void {
-    form.submitForm((quantity) => saveOperation(quantity === null ? null : { type, quantity }, destination));
+  function saveEntry(type: 'add' | 'replace', destination: SaveDestination, submitForm = form.submitForm): void {
+    submitForm((quantity) => saveOperation(quantity === null ? null : { type, quantity }, destination));
   }
 
   /** Enter is "Save and next". Without a list it does nothing, because a handheld scanner ends each code with Enter. */
   function handleEnterKey(): void {
-    if (sequence.hasList && form.isDirty && !form.saveChoice) saveEntry('replace', 'next');
+    if (sequence.hasList && form.isDirty && !form.saveChoice) saveEntry('replace', 'next', form.submitWithEnterKey);
   }
 
   return (

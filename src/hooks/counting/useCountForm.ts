@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { boolean, object, string } from 'yup';
 
 import { isSameAnnotation, type ItemAnnotation } from '../../domain/annotation';
@@ -16,7 +17,10 @@ import {
 import { VARIANCE_REASONS, type Item } from '../../domain/item';
 import type { Quantity } from '../../domain/quantity';
 import type { ItemQuantities } from '../../domain/variance';
+import { isPossibleScan } from '../../services/scanning/isPossibleScan';
+import { useAppContext } from '../useAppContext';
 import { useFormatters } from '../useFormatters';
+import { useShowError } from '../useShowError';
 import { useQuantitySchema } from './useQuantitySchema';
 
 type CountFormValues = CountEntry & ItemAnnotation;
@@ -35,18 +39,23 @@ export interface CountForm {
   setAnnotation: (annotation: ItemAnnotation) => void;
   /** Calls `onValid` if the entry is valid. `entryQty` is `null` for an empty entry. */
   submitForm: (onValid: (entryQty: Quantity | null) => void) => void;
+  /** Like `submitForm`, but it also rejects a possible code, because a handheld scanner ends each code with Enter. */
+  submitWithEnterKey: CountForm['submitForm'];
 }
 
 /** The unsaved quantity, note and reason of `item`. */
 export function useCountForm(item: Item): CountForm {
+  const { t } = useTranslation();
+  const { database } = useAppContext();
   const { decimalSeparator } = useFormatters();
+  const showError = useShowError();
   const schema = object({
     text: useQuantitySchema(),
     isTotal: boolean().defined(),
     note: string().defined(),
     varianceReason: string().oneOf(VARIANCE_REASONS).nullable().defined(),
   });
-  const { control, formState, getValues, handleSubmit, setValue } = useForm<CountFormValues>({
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm<CountFormValues>({
     defaultValues: { ...EMPTY_ENTRY, note: item.note, varianceReason: item.varianceReason },
     resolver: yupResolver(schema),
   });
@@ -81,6 +90,15 @@ export function useCountForm(item: Item): CountForm {
     },
     submitForm(onValid) {
       void handleSubmit((values) => onValid(getEntryQuantity(values, decimalSeparator)))();
+    },
+    submitWithEnterKey(onValid) {
+      handleSubmit(async (values) => {
+        if (await isPossibleScan(database, item.sessionId, values.text)) {
+          setError('text', { message: t('itemDetail.possibleScan') });
+        } else {
+          onValid(getEntryQuantity(values, decimalSeparator));
+        }
+      })().catch(showError);
     },
   };
 }

@@ -23,6 +23,7 @@ export const itemDetail = {
   replace: 'Replace: {{quantity}}',
   unsaved: "What you entered for {{name}} hasn't been saved.",
   noOtherItem: 'No other item in this list is waiting to be counted.',
+  possibleScan: 'This could be a scanned code. Clear it, or tap Save if it is the quantity.',
   keypad: {
     backspace: 'Backspace',
     multiply: 'Times',
