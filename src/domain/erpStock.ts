@@ -34,6 +34,11 @@ export function sumQuants(quants: readonly Quant[]): Quantity {
   return toQuantity(quants.reduce((sum, quant) => sum + quant.units, 0));
 }
 
+/** The ERP allows negative stock, whereas `expectedQty` does not. */
+export function toExpectedQuantity(erpQty: Quantity): Quantity {
+  return Math.max(erpQty, 0);
+}
+
 /** Omits the rows that an emptied lot, package or owner leaves behind. */
 export function listAttributableQuants(quants: readonly Quant[]): Quant[] {
   return quants.filter((quant) => quant.units !== 0 || (quant.lotId ?? quant.packageId ?? quant.ownerId) === null);

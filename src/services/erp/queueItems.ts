@@ -3,6 +3,7 @@ import { getItem, updateItems } from '../../database/items';
 import { getWritableSession } from '../../database/sessions';
 import type { Transaction } from '../../database/database';
 import { queueCountedItems, queueFailedItems } from '../../database/syncQueue';
+import { toExpectedQuantity } from '../../domain/erpStock';
 import { AppError } from '../../domain/errors';
 import type { Item } from '../../domain/item';
 import { NO_FAILURE, type SyncMode } from '../../domain/syncState';
@@ -47,24 +48,32 @@ async function queueResolvedItem(
 ): Promise<void> {
   const item = await getItem(transaction, itemId);
   if (!isConflictItem(item)) throw new AppError('erp_conflict_outdated', `itemId=${itemId} has no conflict`);
+  // Stock that moved before the count is part of what the count should have found.
+  const movement =
+    resolution === 'keep_count'
+      ? { movementOffsetQty: 0, expectedQty: toExpectedQuantity(item.conflictQty) }
+      : { movementOffsetQty: getOffsetKeepingDifference(item) };
   const resolvedItem: Item = {
     ...item,
     ...NO_FAILURE,
+    ...movement,
     syncState: 'queued',
     baselineQty: item.conflictQty,
-    movementOffsetQty: resolution === 'keep_difference' ? getOffsetKeepingDifference(item) : 0,
   };
-  await updateItems(transaction, [resolvedItem], ERP_COLUMNS);
+  await updateItems(transaction, [resolvedItem], [...ERP_COLUMNS, 'expectedQty']);
 }
 
 /**
- * Accepts the ERP's current quantity as the baseline and resets the item to pending.
+ * Accepts the ERP's current quantity as the baseline and the expected quantity, and resets the item to pending.
  * The old count stays in the history only: against the new baseline, uploading it would overwrite the movement.
  */
 export function resetForRecount(context: ServiceContext, itemId: string): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
-    const item = await getItem(transaction, itemId);
-    const baselineQty = item.conflictQty ?? item.baselineQty;
-    await writeCount(transaction, context, { item: { ...item, baselineQty }, newQty: null, method: 'manual' });
+    const storedItem = await getItem(transaction, itemId);
+    const item = isConflictItem(storedItem)
+      ? { ...storedItem, baselineQty: storedItem.conflictQty, expectedQty: toExpectedQuantity(storedItem.conflictQty) }
+      : storedItem;
+    await updateItems(transaction, [item], ['baselineQty', 'expectedQty']);
+    await writeCount(transaction, context, { item, newQty: null, method: 'manual' });
   });
 }

@@ -1,5 +1,5 @@
 import type { ErpProduct } from '../../../api/products';
-import { getUploadRestriction, sumQuants, type StockReference } from '../../../domain/erpStock';
+import { getUploadRestriction, sumQuants, toExpectedQuantity, type StockReference } from '../../../domain/erpStock';
 import { AppError } from '../../../domain/errors';
 import { groupBy } from '../../../domain/groupBy';
 import type { Item, LinkedBarcode } from '../../../domain/item';
@@ -65,7 +65,7 @@ export function buildItem(snapshot: ErpSnapshot, stock: LocationStock, product: 
     unit: product.unit.label,
     locationName: stock.location.name,
     unitCost: isSessionCurrency ? product.unitCost : null,
-    expectedQty: Math.max(baselineQty, 0),
+    expectedQty: toExpectedQuantity(baselineQty),
     baselineQty,
     uploadRestriction: getUploadRestriction(product.isTracked, quants),
   };

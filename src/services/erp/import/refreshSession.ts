@@ -27,6 +27,7 @@ import {
 } from './buildItems';
 import { fetchSnapshot, type ErpSnapshot } from './fetchSnapshot';
 import { splitImportProgress } from './importProgress';
+import { linkManualItems } from './linkManualItems';
 
 export interface RefreshTotals {
   addedCount: number;
@@ -52,6 +53,7 @@ export function refreshSession(
 
     return database.runTransaction(async (transaction) => {
       const session = await getWritableSession(transaction, sessionId);
+      await linkManualItems(transaction, sessionId, importedItems);
       const { storedKeys, updatedCount } = await updateStoredItems(transaction, sessionId, snapshot, storeOptions);
       const newItems = importedItems.filter((item) => !storedKeys.has(getStockKey(item)));
       assertItemLimit(getItemCount(await getSessionTotals(transaction, sessionId), 'all') + newItems.length, scope);
@@ -101,8 +103,8 @@ function mergeItem(item: Item, importedItem: ImportedItem): Item {
     // The new baseline already includes an unconfirmed apply, so recovery must not replace it later.
     return { ...item, ...importedItem, ...(item.idempotencyKey !== null && NO_UNCONFIRMED_WRITE) };
   }
-  // These quantities include the count itself or a movement after it, so they would falsify its variance.
-  const keepsExpected = item.syncState === 'applied' || hasMovementOffset(item);
+  // After an upload, the ERP's quantity can include the count itself or a later movement, which would falsify the variance.
+  const keepsExpected = item.syncState !== 'none' || item.syncMode !== null || hasMovementOffset(item);
   const { expectedQty } = keepsExpected ? item : importedItem;
   return { ...item, ...importedItem, expectedQty, baselineQty: item.baselineQty };
 }
