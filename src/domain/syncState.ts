@@ -71,6 +71,24 @@ export const DEFAULT_ERP_FIELDS: ErpFields = {
   ...NO_UNCONFIRMED_WRITE,
 };
 
+export function getErpFields(item: ErpFields): ErpFields {
+  return {
+    erpProductId: item.erpProductId,
+    erpLocationId: item.erpLocationId,
+    baselineQty: item.baselineQty,
+    movementOffsetQty: item.movementOffsetQty,
+    uploadRestriction: item.uploadRestriction,
+    syncState: item.syncState,
+    syncMode: item.syncMode,
+    syncFailureReason: item.syncFailureReason,
+    syncError: item.syncError,
+    conflictQty: item.conflictQty,
+    draftQty: item.draftQty,
+    unconfirmedQty: item.unconfirmedQty,
+    idempotencyKey: item.idempotencyKey,
+  };
+}
+
 /** When this is true, the user must say whether an edit is a correction or a recount. */
 export function hasMovementOffset(item: ErpFields): boolean {
   return item.movementOffsetQty !== 0;
@@ -90,4 +108,19 @@ export function getErpChangesAfterCount(
   }
   const staysQueued = item.syncState === 'queued' && item.countedQty !== null;
   return { ...NO_FAILURE, movementOffsetQty: newOffsetQty, syncState: staysQueued ? 'queued' : 'none' };
+}
+
+/**
+ * A count from another phone relates to that phone's baseline and uploads, so they are taken over with it. That
+ * phone's queue is not. Once this phone has queued the item itself, its own record of the ERP stays in force.
+ */
+export function getErpChangesAfterCombine(item: ErpFields, incomingItem: ErpFields): Partial<ErpFields> {
+  if (item.syncMode !== null || item.syncState === 'queued') return {};
+  const isUploaded = incomingItem.syncState === 'draft_sent' || incomingItem.syncState === 'applied';
+  return {
+    ...getErpFields(incomingItem),
+    ...NO_FAILURE,
+    syncMode: null,
+    syncState: isUploaded ? incomingItem.syncState : 'none',
+  };
 }

@@ -10,6 +10,8 @@ export type BackupBarcode = Pick<LinkedBarcode, 'barcode' | 'packQty'>;
 export interface BackupItem extends Omit<Item, 'id' | 'sessionId' | 'position'> {
   linkedBarcodes: BackupBarcode[];
   contributions: Contribution[];
+  /** The serial keys of the packs that `countedQty` includes. */
+  countedSerials: string[];
 }
 
 export interface BackupSession extends Omit<CountSession, 'id' | 'updatedAt'> {
@@ -40,6 +42,10 @@ export function isContribution(value: unknown): value is Contribution {
 
 export function isInteger(value: unknown): value is number {
   return Number.isSafeInteger(value);
+}
+
+export function isString(value: unknown): value is string {
+  return typeof value === 'string';
 }
 
 function isRecord(value: unknown): value is Record<string, unknown> {

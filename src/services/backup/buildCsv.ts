@@ -1,4 +1,5 @@
 import { listContributions } from '../../database/contributions';
+import { listCountedSerials } from '../../database/countedSerials';
 import type { SqlReader } from '../../database/database';
 import { forEachItemBatch } from '../../database/itemPages';
 import { listLinkedBarcodes } from '../../database/linkedBarcodes';
@@ -50,9 +51,11 @@ async function loadBackupItems(reader: SqlReader, items: readonly Item[]): Promi
   const itemIds = items.map((item) => item.id);
   const barcodesByItemId = groupBy(await listLinkedBarcodes(reader, itemIds), ({ itemId }) => itemId);
   const contributionsByItemId = groupBy(await listContributions(reader, itemIds), ({ itemId }) => itemId);
+  const serialsByItemId = groupBy(await listCountedSerials(reader, itemIds), ({ itemId }) => itemId);
   return items.map((item) => ({
     ...item,
     linkedBarcodes: barcodesByItemId.get(item.id)?.map(({ barcode, packQty }) => ({ barcode, packQty })) ?? [],
     contributions: contributionsByItemId.get(item.id)?.map(({ itemId, ...contribution }) => contribution) ?? [],
+    countedSerials: serialsByItemId.get(item.id)?.map(({ serialKey }) => serialKey) ?? [],
   }));
 }

@@ -4,7 +4,7 @@ import { VARIANCE_REASONS, type VarianceReason } from '../../domain/item';
 import { MAX_UNIT_COST, UNIT_COST_SCALE } from '../../domain/money';
 import { MAX_QUANTITY, QUANTITY_SCALE } from '../../domain/quantity';
 import { SYNC_FAILURE_REASONS, SYNC_MODES, SYNC_STATES, UPLOAD_RESTRICTIONS } from '../../domain/syncState';
-import { isBackupBarcode, isContribution, isInteger, type BackupItem, type BackupSession } from './backup';
+import { isBackupBarcode, isContribution, isInteger, isString, type BackupItem, type BackupSession } from './backup';
 import {
   createEnumCodec,
   createListCodec,
@@ -68,6 +68,7 @@ export const ITEM_CSV_COLUMNS: CsvColumns<BackupItem> = {
   origin: { header: 'origin', codec: createEnumCodec(['import', 'manual']) },
   linkedBarcodes: { header: 'linkedBarcodes', codec: createListCodec(isBackupBarcode) },
   contributions: { header: 'contributions', codec: createListCodec(isContribution) },
+  countedSerials: { header: 'countedSerials', codec: createListCodec(isString) },
   erpProductId: { header: 'erpProductId', codec: nullableIdCodec },
   erpLocationId: { header: 'erpLocationId', codec: nullableIdCodec },
   baselineQty: { header: 'baselineQty', codec: nullableErpQuantityCodec },

@@ -1,16 +1,15 @@
 import { splitIntoBatches } from '../../database/bulkWrites';
 import { saveContributions } from '../../database/contributions';
 import type { Transaction } from '../../database/database';
-import { ERP_COLUMNS } from '../../database/itemColumns';
-import { updateItems } from '../../database/items';
 import { insertLinkedBarcodes } from '../../database/linkedBarcodes';
 import { getSession, insertSession, setActiveSessionId, updateSession } from '../../database/sessions';
 import { throwIfCancelled } from '../../domain/errors';
 import type { ProgressOptions } from '../../domain/progress';
+import { getErpFields } from '../../domain/syncState';
 import type { ServiceContext } from '../context';
-import { writeCounts, type CountChange } from '../counting/writeCounts';
 import { appendItems } from '../items/appendItems';
 import type { Backup, BackupItem } from './backup';
+import { writeBackupCounts, type BackupCountChange } from './writeBackupCounts';
 
 /**
  * Stores `backup` as a new active session. The session gets a new id,
@@ -51,23 +50,22 @@ async function restoreItems(
   sessionId: string,
   backupItems: readonly BackupItem[],
 ): Promise<void> {
-  const newItems = backupItems.map(({ countedQty, countedAt, linkedBarcodes, contributions, ...newItem }) => newItem);
+  const newItems = backupItems.map(
+    ({ countedQty, countedAt, linkedBarcodes, contributions, countedSerials, ...newItem }) => newItem,
+  );
   const items = await appendItems(transaction, context, sessionId, newItems);
   const pairs = backupItems.flatMap((backupItem, index) => (items[index] ? { backupItem, item: items[index] } : []));
 
   const countChanges = pairs
     .filter(({ backupItem }) => backupItem.countedQty !== null)
-    .map(({ item, backupItem }): CountChange => ({
+    .map(({ item, backupItem }): BackupCountChange => ({
       item,
+      backupItem,
       newQty: backupItem.countedQty,
-      method: 'import',
-      countedAt: backupItem.countedAt ?? undefined,
-      overrides: { recountRequestedAt: backupItem.recountRequestedAt },
+      // A new count would reset the recount mark and the upload state.
+      overrides: { recountRequestedAt: backupItem.recountRequestedAt, ...getErpFields(backupItem) },
     }));
-  await writeCounts(transaction, context, countChanges);
-  // Writing a count resets the upload state, which the backup must keep.
-  const countedErpItems = countChanges.map(({ item }) => item).filter((item) => item.erpProductId !== null);
-  await updateItems(transaction, countedErpItems, ERP_COLUMNS);
+  await writeBackupCounts(transaction, context, sessionId, countChanges);
 
   await insertLinkedBarcodes(
     transaction,

@@ -4,10 +4,12 @@ import type { Transaction } from '../../database/database';
 import { getAnnotation } from '../../domain/annotation';
 import { getCombinedContributions, getCombinedQty, type CombineChoice } from '../../domain/combining';
 import { throwIfCancelled } from '../../domain/errors';
+import type { NewItem } from '../../domain/item';
 import type { ProgressOptions } from '../../domain/progress';
+import { getErpChangesAfterCombine } from '../../domain/syncState';
 import type { Backup, BackupItem } from '../backup/backup';
+import { writeBackupCounts, type BackupCountChange } from '../backup/writeBackupCounts';
 import type { ServiceContext } from '../context';
-import { writeCounts, type CountChange } from '../counting/writeCounts';
 import { toImportItem } from '../import/importItem';
 import { appendItems } from '../items/appendItems';
 import { planCombination, type CombineEntry } from './planCombination';
@@ -40,7 +42,7 @@ export function combineCounts(
 
     const batches = splitIntoBatches(resolutions);
     for (const [batchIndex, batch] of batches.entries()) {
-      await storeResolutions(transaction, context, batch);
+      await storeResolutions(transaction, context, request.sessionId, batch);
       onProgress?.((batchIndex + 1) / batches.length);
       throwIfCancelled(signal);
     }
@@ -54,7 +56,7 @@ async function addMissingItems(
   incomingItems: readonly BackupItem[],
 ): Promise<CombineEntry[]> {
   const { sourceSessionId, exportedAt } = backup.session;
-  const newItems = incomingItems.map((item) => ({ ...toImportItem(item), origin: item.origin }));
+  const newItems = incomingItems.map(toNewItem);
   const items = await appendItems(transaction, context, sessionId, newItems);
   return incomingItems.flatMap((incomingItem, index): CombineEntry[] => {
     const item = items[index];
@@ -62,12 +64,19 @@ async function addMissingItems(
   });
 }
 
+function toNewItem(item: BackupItem): NewItem {
+  const { origin, erpProductId, erpLocationId } = item;
+  return { ...toImportItem(item), origin, erpProductId, erpLocationId };
+}
+
 async function storeResolutions(
   transaction: Transaction,
   context: ServiceContext,
+  sessionId: string,
   resolutions: readonly Resolution[],
 ): Promise<void> {
-  await writeCounts(transaction, context, resolutions.filter(({ choice }) => choice !== 'mine').map(toCountChange));
+  const countChanges = resolutions.filter(({ choice }) => choice !== 'mine').map(toCountChange);
+  await writeBackupCounts(transaction, context, sessionId, countChanges);
   await saveContributions(
     transaction,
     resolutions.flatMap(({ entry, choice }) =>
@@ -76,21 +85,19 @@ async function storeResolutions(
   );
 }
 
-function toCountChange({ entry, choice }: Resolution): CountChange {
+function toCountChange({ entry, choice }: Resolution): BackupCountChange {
   const { item, incomingItem } = entry;
   const newQty = getCombinedQty(entry, choice);
-  return {
-    item,
-    newQty,
-    method: 'import',
-    countedAt: incomingItem.countedAt ?? undefined,
-    overrides: getAnnotation({
-      expectedQty: item.expectedQty,
-      countedQty: newQty,
-      note: joinNotes(item.note, incomingItem.note),
-      varianceReason: item.varianceReason ?? incomingItem.varianceReason,
-    }),
-  };
+  const annotation = getAnnotation({
+    expectedQty: item.expectedQty,
+    countedQty: newQty,
+    note: joinNotes(item.note, incomingItem.note),
+    varianceReason: item.varianceReason ?? incomingItem.varianceReason,
+  });
+  const isSameErpItem = item.erpProductId !== null && item.erpProductId === incomingItem.erpProductId;
+  const isIncomingCount = newQty !== null && newQty === incomingItem.countedQty;
+  const erpChanges = isSameErpItem && isIncomingCount ? getErpChangesAfterCombine(item, incomingItem) : {};
+  return { item, backupItem: incomingItem, newQty, overrides: { ...annotation, ...erpChanges } };
 }
 
 function joinNotes(note: string, incomingNote: string): string {

@@ -7,12 +7,18 @@ import { AppError } from '../../domain/errors';
 import { groupBy } from '../../domain/groupBy';
 import type { Item } from '../../domain/item';
 import type { CountSession } from '../../domain/session';
+import { DEFAULT_ERP_FIELDS } from '../../domain/syncState';
 import type { Backup, BackupItem, BackupSession } from '../backup/backup';
 import { matchItems, STOCK_KEY_FUNCTIONS, type GetMatchKey } from '../import/matchItems';
 import { listSessionItems } from '../items/listSessionItems';
 
+const ERP_KEY_FUNCTIONS: readonly GetMatchKey[] = STOCK_KEY_FUNCTIONS.map(
+  (getKey) => (item) => (item.erpProductId ? `erp:${item.erpProductId}:${item.erpLocationId}` : getKey(item)),
+);
+
 export interface CombineEntry extends CountPair {
   item: Item;
+  /** It has ERP fields only if they belong to the session's ERP database. */
   incomingItem: BackupItem;
   action: Exclude<CombineAction, 'skip'>;
 }
@@ -36,22 +42,54 @@ export async function planCombination(reader: SqlReader, sessionId: string, back
   );
   assertNotOutdated(backup.session, storedContributions);
 
-  const keyFunctions = listKeyFunctions(await getSession(reader, sessionId), backup.session);
-  const matches = matchItems(storedItems, backup.items, keyFunctions);
+  const isSameErp = isSameErpDatabase(await getSession(reader, sessionId), backup.session);
+  const fileItems = isSameErp ? backup.items : backup.items.map((item) => ({ ...item, ...DEFAULT_ERP_FIELDS }));
+  const matches = isSameErp
+    ? matchErpItems(storedItems, fileItems)
+    : matchItems(storedItems, fileItems, STOCK_KEY_FUNCTIONS);
+  const removedMatches = backup.session.filter === 'all' ? matchRemovedItems(storedItems, matches) : [];
+
   const contributionsByItemId = groupBy(storedContributions, ({ itemId }) => itemId);
-  const plan: CombinePlan = { entries: [], newItems: [] };
-  for (const incomingItem of backup.items) {
-    const item = matches.get(incomingItem);
-    if (item) {
-      const contributions = contributionsByItemId.get(item.id) ?? [];
-      const pair = { item, incomingItem, contributions, sourceSessionId, exportedAt };
-      const action = getCombineAction(pair);
-      if (action !== 'skip') plan.entries.push({ ...pair, action });
-    } else if (incomingItem.countedQty !== null) {
-      plan.newItems.push(incomingItem);
-    }
+  const entries: CombineEntry[] = [];
+  for (const [incomingItem, item] of [...matches, ...removedMatches]) {
+    const contributions = contributionsByItemId.get(item.id) ?? [];
+    const pair = { item, incomingItem, contributions, sourceSessionId, exportedAt };
+    const action = getCombineAction(pair);
+    if (action !== 'skip') entries.push({ ...pair, action });
   }
-  return plan;
+  return {
+    entries: entries.sort((first, second) => first.item.position - second.item.position),
+    newItems: fileItems.filter((item) => !matches.has(item) && item.countedQty !== null),
+  };
+}
+
+/** Two ERP items match only by their ids. An item that is manual on one phone can be an ERP item on the other. */
+function matchErpItems(storedItems: readonly Item[], fileItems: readonly BackupItem[]): Map<BackupItem, Item> {
+  const matches = matchItems(storedItems, fileItems, ERP_KEY_FUNCTIONS);
+  const unmatchedFileItems = fileItems.filter((item) => !matches.has(item));
+  const skuMatches = matchItems(listUnmatchedItems(storedItems, matches), unmatchedFileItems, STOCK_KEY_FUNCTIONS);
+  for (const [fileItem, item] of skuMatches) {
+    if (fileItem.erpProductId === null || item.erpProductId === null) matches.set(fileItem, item);
+  }
+  return matches;
+}
+
+function listUnmatchedItems(storedItems: readonly Item[], matches: ReadonlyMap<BackupItem, Item>): Item[] {
+  const matchedItems = new Set(matches.values());
+  return storedItems.filter((item) => !matchedItems.has(item));
+}
+
+/**
+ * The other phone can remove a manual item or change its SKU or location, after which its file has no such row.
+ * Pairing the item with a pending copy withdraws that phone's contribution, as a reset does.
+ */
+function matchRemovedItems(storedItems: readonly Item[], matches: ReadonlyMap<BackupItem, Item>): [BackupItem, Item][] {
+  return listUnmatchedItems(storedItems, matches)
+    .filter((item) => item.origin === 'manual')
+    .map((item) => [
+      { ...item, countedQty: null, countedAt: null, linkedBarcodes: [], contributions: [], countedSerials: [] },
+      item,
+    ]);
 }
 
 function assertNotOutdated({ sourceSessionId, exportedAt }: BackupSession, contributions: Contribution[]): void {
@@ -61,9 +99,6 @@ function assertNotOutdated({ sourceSessionId, exportedAt }: BackupSession, contr
 }
 
 /** ERP ids identify an item only when both sessions come from the same ERP database. */
-function listKeyFunctions(session: CountSession, source: BackupSession): readonly GetMatchKey[] {
-  if (session.erpUrl !== source.erpUrl || session.erpDatabase !== source.erpDatabase) return STOCK_KEY_FUNCTIONS;
-  return STOCK_KEY_FUNCTIONS.map(
-    (getKey) => (item) => (item.erpProductId ? `erp:${item.erpProductId}:${item.erpLocationId}` : getKey(item)),
-  );
+function isSameErpDatabase(session: CountSession, source: BackupSession): boolean {
+  return session.erpUrl === source.erpUrl && session.erpDatabase === source.erpDatabase;
 }

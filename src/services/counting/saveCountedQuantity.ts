@@ -1,3 +1,4 @@
+import { revertEventSerials } from '../../database/countedSerials';
 import type { Transaction } from '../../database/database';
 import { getItem } from '../../database/items';
 import { getAnnotation, isSameAnnotation, type ItemAnnotation } from '../../domain/annotation';
@@ -41,6 +42,7 @@ export async function applyCountRequest(
     operation.type === 'undo'
       ? getRestoredFields(item, operation.savedCount)
       : getAnnotation({ ...item, ...annotation, countedQty: newQty });
+  if (operation.type === 'undo') await revertEventSerials(transaction, operation.savedCount.event);
   return writeCount(transaction, context, { item, newQty, newOffsetQty, method, overrides });
 }
 

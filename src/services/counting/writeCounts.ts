@@ -8,11 +8,11 @@ import { AppError } from '../../domain/errors';
 import { getBatchRowId } from '../../domain/ids';
 import type { CountEvent, CountMethod, Item } from '../../domain/item';
 import { isQuantityInRange, type Quantity } from '../../domain/quantity';
-import { getErpChangesAfterCount } from '../../domain/syncState';
+import { getErpChangesAfterCount, type ErpFields } from '../../domain/syncState';
 import type { Timestamp } from '../../domain/time';
 import type { ServiceContext } from '../context';
 
-export type CountOverrides = Partial<ItemAnnotation & Pick<Item, 'countedAt' | 'recountRequestedAt'>>;
+export type CountOverrides = Partial<ItemAnnotation & ErpFields & Pick<Item, 'countedAt' | 'recountRequestedAt'>>;
 
 export interface CountChange {
   /** The item as read in the current transaction. */

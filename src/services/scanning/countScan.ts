@@ -1,4 +1,4 @@
-import { deleteEventSerial, hasEventSerial, insertEventSerial, isSerialCounted } from '../../database/countedSerials';
+import { hasEventSerial, insertEventSerials, isSerialCounted, releaseSerials } from '../../database/countedSerials';
 import type { Transaction } from '../../database/database';
 import { getItem } from '../../database/items';
 import { listSerialKeys, type Barcode } from '../../domain/barcode';
@@ -34,21 +34,18 @@ export function countScan(
     const serialKeys = listSerialKeys(barcode);
     const packCount = await findCountWithoutSerial(transaction, item, resultsInView);
 
-    if (await isSerialCounted(transaction, item.sessionId, serialKeys)) {
+    if (await isSerialCounted(transaction, item, serialKeys)) {
       const revertedCount = packCount && (await revertCount(transaction, context, packCount));
       return { status: 'duplicate', item: revertedCount?.item ?? item };
     }
     if (barcode.serialKey === null && resultsInView.length > 0) return { status: 'unchanged', item };
 
     const savedCount = packCount ?? (await addPack(transaction, context, item, match.packQty));
-    if (barcode.serialKey !== null) await insertEventSerial(transaction, item.sessionId, savedCount.event, serialKeys);
+    if (barcode.serialKey !== null) {
+      await insertEventSerials(transaction, item.sessionId, [{ event: savedCount.event, serialKeys }]);
+    }
     return packCount ? { status: 'unchanged', item } : { status: 'counted', item: savedCount.item, savedCount };
   });
-}
-
-/** Also releases the serial number that `savedCount` counted. */
-export function undoScanCount(context: ServiceContext, savedCount: SavedCount): Promise<SavedCount> {
-  return context.database.runTransaction((transaction) => revertCount(transaction, context, savedCount));
 }
 
 /** A serialized pack often has a plain barcode too. If the camera read that one first, it has counted this pack. */
@@ -61,27 +58,24 @@ async function findCountWithoutSerial(
   return latestCount && !(await hasEventSerial(transaction, latestCount.event)) ? latestCount : null;
 }
 
-/** The first scan of a recount replaces the earlier count, which would otherwise be counted twice. */
-function addPack(
+/** The first scan of a recount replaces the earlier count and its packs, which would otherwise be counted twice. */
+async function addPack(
   transaction: Transaction,
   context: ServiceContext,
   item: Item,
   packQty: Quantity,
 ): Promise<SavedCount> {
   const isRecount = item.recountRequestedAt !== null;
-  return applyCountRequest(transaction, context, {
+  const savedCount = await applyCountRequest(transaction, context, {
     itemId: item.id,
     operation: { type: isRecount ? 'replace' : 'add', quantity: packQty },
     method: 'scan',
   });
+  if (isRecount) await releaseSerials(transaction, savedCount.event);
+  return savedCount;
 }
 
-async function revertCount(
-  transaction: Transaction,
-  context: ServiceContext,
-  savedCount: SavedCount,
-): Promise<SavedCount> {
-  await deleteEventSerial(transaction, savedCount.event);
+function revertCount(transaction: Transaction, context: ServiceContext, savedCount: SavedCount): Promise<SavedCount> {
   return applyCountRequest(transaction, context, {
     itemId: savedCount.item.id,
     operation: { type: 'undo', savedCount },

@@ -8,7 +8,7 @@ import { createVisibilityTracker } from '../../domain/visibilityTracker';
 import type { ServiceContext } from '../context';
 import { saveCountedQuantity } from '../counting/saveCountedQuantity';
 import type { SavedCount } from '../counting/writeCounts';
-import { undoScanCount, type ScanResult } from './countScan';
+import type { ScanResult } from './countScan';
 import { handleScan, openFullForm, showItem, type ScanCallbacks, type ScanScope } from './handleScan';
 import { createInitialState, getUndoStack, listOtherUnmatched, type ScannerState } from './scannerState';
 
@@ -93,7 +93,11 @@ export function createScanController(context: ServiceContext, options: ScanContr
   }
 
   async function undoCount(savedCount: SavedCount): Promise<void> {
-    const { item } = await undoScanCount(context, savedCount);
+    const { item } = await saveCountedQuantity(context, {
+      itemId: savedCount.item.id,
+      operation: { type: 'undo', savedCount },
+      method: 'manual',
+    });
     const undoStack = getUndoStack(store.getState(), item.id).filter((count) => count !== savedCount);
     showItem(scope, { item, status: 'undone', undoStack });
   }

@@ -12,16 +12,18 @@ export const BARCODES_SCHEMA = `
   CREATE INDEX linkedBarcodesByBarcode ON linkedBarcodes (sessionId, barcode);
 
   -- The serialized packs that have been counted, each with the event that counted it.
+  -- A pack with a releaseEventId can be counted again. Its row is kept, so that undoing that event restores it.
   CREATE TABLE countedSerials (
     sessionId TEXT NOT NULL,
     serialKey TEXT NOT NULL,
     itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
     eventId TEXT NOT NULL,
-    PRIMARY KEY (sessionId, serialKey)
+    releaseEventId TEXT,
+    PRIMARY KEY (sessionId, serialKey, eventId) ON CONFLICT IGNORE
   ) STRICT, WITHOUT ROWID;
 
   CREATE INDEX countedSerialsByEvent ON countedSerials (itemId, eventId);
 
-  CREATE TRIGGER releaseSerialsAfterReset AFTER UPDATE OF countedQty ON items WHEN ifnull(NEW.countedQty, 0) = 0
-  BEGIN DELETE FROM countedSerials WHERE itemId = NEW.id; END;
+  CREATE TRIGGER releaseSerialsAfterReset AFTER INSERT ON countEvents WHEN ifnull(NEW.newQty, 0) = 0
+  BEGIN UPDATE countedSerials SET releaseEventId = NEW.id WHERE itemId = NEW.itemId AND releaseEventId IS NULL; END;
 `;
