@@ -23,6 +23,7 @@ export type ErrorCode =
   | 'file_too_large'
   | 'workbook_too_large'
   | 'file_too_many_rows'
+  | 'file_too_many_columns'
   | 'file_password_protected'
   | 'file_unreadable'
   | 'file_empty'
@@ -56,6 +57,7 @@ export type ErrorCode =
   | 'erp_too_many_items'
   | 'erp_too_many_stocked_items'
   | 'erp_conflict_outdated'
+  | 'erp_sync_running'
   // Reports
   | 'report_empty'
   | 'report_hidden'

@@ -29,6 +29,8 @@ export const errors: Record<ErrorCode, string> = {
   workbook_too_large: 'This workbook is too large to open on a phone. Save the sheet you need as CSV, then try again.',
   file_too_many_rows:
     'This file has more than {{maxRowCount, number}} rows. Split it, or delete any empty rows below the list.',
+  file_too_many_columns:
+    'This file has more than {{maxColumnCount, number}} columns. Delete the columns to the right of the list.',
   file_password_protected: 'This file is protected with a password. Save a copy without one, then try again.',
   file_unreadable: "This file is damaged or isn't a spreadsheet. Export it again as .xlsx, .xls or .csv.",
   file_empty: 'This file is empty. It needs a row of headings and at least one item below it.',
@@ -71,6 +73,7 @@ export const errors: Record<ErrorCode, string> = {
   erp_too_many_stocked_items:
     'Even the products with stock make {{itemCount, number}} items, and a count holds up to {{maxItemCount, number}}. Start a count with fewer locations.',
   erp_conflict_outdated: 'This item has changed since the upload. Upload it again.',
+  erp_sync_running: 'An ERP sync is still running. Wait for it to finish, or stop it, then try again.',
   // Reports
   report_empty: 'No items match, so no report was made. Choose another filter.',
   report_hidden: 'Finish this blind count to make a report. Until then you can save a CSV backup.',

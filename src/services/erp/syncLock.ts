@@ -10,3 +10,7 @@ export function runWithSyncLock<Result>(database: Database, operation: () => Pro
   mutexesByDatabase.set(database, mutex);
   return mutex.runExclusive(operation);
 }
+
+export function isSyncRunning(database: Database): boolean {
+  return mutexesByDatabase.get(database)?.isLocked() ?? false;
+}

@@ -1,8 +1,10 @@
 import type { Transaction } from '../../database/database';
 import { getSession, updateSession } from '../../database/sessions';
+import { AppError } from '../../domain/errors';
 import type { CountSession } from '../../domain/session';
 import { assertActionAvailable, type SessionAction } from '../../domain/sessionActions';
 import type { ServiceContext } from '../context';
+import { isSyncRunning } from '../erp/syncLock';
 
 /** Reads a session, and throws unless `action` is available for it. */
 export async function getSessionForAction(
@@ -32,11 +34,14 @@ export function resumeSession(context: ServiceContext, sessionId: string): Promi
   }));
 }
 
+/** An archived session cannot store the results of a running upload, whose writes would still reach the ERP. */
 export function archiveSession(context: ServiceContext, sessionId: string): Promise<void> {
-  return changeSession(context, sessionId, 'archive', (session) => ({
-    status: 'archived',
-    completedAt: session.completedAt ?? context.clock.getTime(),
-  }));
+  return changeSession(context, sessionId, 'archive', (session) => {
+    if (session.source === 'erp' && isSyncRunning(context.database)) {
+      throw new AppError('erp_sync_running', `Cannot archive sessionId=${sessionId}: the sync lock is held`);
+    }
+    return { status: 'archived', completedAt: session.completedAt ?? context.clock.getTime() };
+  });
 }
 
 function changeSession(

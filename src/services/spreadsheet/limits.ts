@@ -1,6 +1,7 @@
 export const MEGABYTE = 1024 * 1024;
 
 export const MAX_ROW_COUNT = 50_000;
+export const MAX_COLUMN_COUNT = 2000;
 export const MAX_FILE_BYTE_COUNT = 20 * MEGABYTE;
 
 /** A backup has more columns than the file that its session came from, and merging can add rows. */

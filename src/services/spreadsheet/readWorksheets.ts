@@ -3,7 +3,7 @@ import { read, utils, type ParsingOptions, type WorkBook, type WorkSheet } from 
 
 import { AppError } from '../../domain/errors';
 import { decodeText } from './decodeText';
-import { MAX_ROW_COUNT, MAX_ROW_NUMBER, MAX_UNCOMPRESSED_BYTE_COUNT } from './limits';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER, MAX_UNCOMPRESSED_BYTE_COUNT } from './limits';
 import { readDelimitedText } from './readDelimitedText';
 import { toRows } from './toRows';
 import type { Worksheet } from './worksheet';
@@ -36,6 +36,7 @@ export function readWorksheets(bytes: Uint8Array, { hasRowLimit = true } = {}): 
     // SheetJS omits a worksheet that it fails to parse.
     if (!sheet) throw new AppError('file_unreadable', `The worksheet at index=${index} is listed but missing`);
     if (hasRowLimit) assertWithinRowLimit(sheet);
+    assertWithinColumnLimit(sheet);
     return { name: isBinaryWorkbook(bytes) ? name : null, rows: toRows(sheet) };
   });
   return worksheets.filter(({ rows }) => rows.length > 0);
@@ -87,6 +88,15 @@ function assertWithinRowLimit(sheet: WorkSheet): void {
   if (typeof range === 'string' && utils.decode_range(range).e.r + 1 >= MAX_ROW_NUMBER) {
     throw new AppError('file_too_many_rows', `The worksheet has range=${range}`, {
       parameters: { maxRowCount: MAX_ROW_COUNT },
+    });
+  }
+}
+
+/** A row is a sparse array, so one cell with a large column index makes every pass over that row slow. */
+function assertWithinColumnLimit(sheet: WorkSheet): void {
+  if (sheet['!data']?.some((cells) => cells.length > MAX_COLUMN_COUNT)) {
+    throw new AppError('file_too_many_columns', `A row exceeds maxColumnCount=${MAX_COLUMN_COUNT}`, {
+      parameters: { maxColumnCount: MAX_COLUMN_COUNT },
     });
   }
 }
