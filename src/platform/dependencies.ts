@@ -17,6 +17,11 @@ export interface Clock {
   getTime: () => Timestamp;
 }
 
+export interface Scheduler {
+  /** Calls `callback` after `delayMs`. The returned function cancels the timer. */
+  startTimer: (callback: () => void, delayMs: number) => () => void;
+}
+
 export interface RandomSource {
   generateId: () => string;
   generateBytes: (byteCount: number) => Promise<Uint8Array>;
@@ -56,6 +61,7 @@ export interface AppDependencies {
   printer: Printer;
   random: RandomSource;
   scanSounds: ScanSounds;
+  scheduler: Scheduler;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
 }

@@ -15,6 +15,7 @@ import { expoHaptics } from './haptics/expoHaptics';
 import { expoHttpClient } from './http/expoHttpClient';
 import { expoPrinter } from './printer/expoPrinter';
 import { createExpoScanSounds } from './scanSounds/expoScanSounds';
+import { timeoutScheduler } from './scheduler/timeoutScheduler';
 import { expoSecureStorage } from './secureStorage/expoSecureStorage';
 import { expoShareSheet } from './shareSheet/expoShareSheet';
 
@@ -37,6 +38,7 @@ export function createDeviceDependencies(): AppDependencies {
     printer: expoPrinter,
     random: { generateId: randomUUID, generateBytes: getRandomBytesAsync },
     scanSounds: createExpoScanSounds(),
+    scheduler: timeoutScheduler,
     secureStorage: expoSecureStorage,
     shareSheet: expoShareSheet,
   };

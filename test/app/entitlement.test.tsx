@@ -2,8 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/time';
 import { changeAppState } from '../support/appState';
-import { registerCleanup } from '../support/cleanup';
-import { openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { advanceTimers, openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { expireSubscription } from '../support/subscription';
 
 // The fake store's subscription lasts 30 days, and the grace period adds 3.
@@ -48,15 +47,13 @@ describe('a cached subscription while the store is unreachable', () => {
   });
 
   it('locks without user input when the grace period ends while the app is open', async () => {
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-    registerCleanup(() => jest.useRealTimers());
-    const { clock } = await renderOfflineSubscriber();
-    clock.advanceTime(USABLE_DURATION_MS - 30_000);
+    const context = await renderOfflineSubscriber();
+    context.clock.advanceTime(USABLE_DURATION_MS - 30_000);
     await changeAppState('active');
     expect(screen.getByText('Renewal due')).toBeOnTheScreen();
 
-    clock.advanceTime(30_001);
-    await act(() => jest.advanceTimersByTimeAsync(30_001));
+    context.clock.advanceTime(30_001);
+    await advanceTimers(context, 30_001);
 
     expect(screen.getByText('Premium ended')).toBeOnTheScreen();
   });

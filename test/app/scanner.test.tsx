@@ -4,7 +4,7 @@ import { DARK_THEME } from '../../src/constants/theme';
 import { listCountEvents } from '../../src/database/countEvents';
 import { toQuantity } from '../../src/domain/quantity';
 import { SCAN_ABSENCE_TIMEOUT_MS } from '../../src/domain/visibilityTracker';
-import { enterText, flushUpdates, pressButton } from '../support/renderApp';
+import { advanceTimers, enterText, flushUpdates, pressButton } from '../support/renderApp';
 import { HANDHELD_INPUT_LABEL, openScanner } from '../support/scanner';
 import { expireSubscription } from '../support/subscription';
 import { buildSerialCode, EAN_13 } from '../support/testScanController';
@@ -177,6 +177,15 @@ describe('scan feedback', () => {
     expect(screen.getByTestId('scan-frame')).toHaveStyle({ borderColor: DARK_THEME.tones[tone].fill });
     expect(context.scanSounds.playSound).toHaveBeenLastCalledWith(sound);
     expect(context.haptics.playHaptic).toHaveBeenLastCalledWith(haptic);
+  });
+
+  it('resets the frame colour after its timeout', async () => {
+    const { context, scanWithHandheld } = await openScanner({ items });
+    await scanWithHandheld(EAN_13);
+
+    await advanceTimers(context, 1200);
+
+    expect(screen.getByTestId('scan-frame')).toHaveStyle({ borderColor: DARK_THEME.colors.text });
   });
 
   it('is silent with the sound turned off', async () => {

@@ -14,6 +14,27 @@ export function createFakeClock() {
   };
 }
 
+/** Its timers fire only in `advanceTimers`, so a snackbar cannot time out during a slow test. */
+export function createFakeScheduler() {
+  const timers = new Set<{ callback: () => void; dueTimeMs: number }>();
+  let elapsedMs = 0;
+  return {
+    startTimer: (callback: () => void, delayMs: number) => {
+      const timer = { callback, dueTimeMs: elapsedMs + delayMs };
+      timers.add(timer);
+      return () => void timers.delete(timer);
+    },
+    advanceTimers: (durationMs: number) => {
+      elapsedMs += durationMs;
+      const dueTimers = [...timers].filter(({ dueTimeMs }) => dueTimeMs <= elapsedMs);
+      for (const timer of dueTimers) {
+        timers.delete(timer);
+        timer.callback();
+      }
+    },
+  };
+}
+
 export function createPickedFile(name: string, content: string | Uint8Array) {
   const bytes = new Uint8Array(Buffer.from(content));
   return {

@@ -14,7 +14,7 @@ import { disabledDiagnostics } from '../../src/platform/diagnostics/disabledDiag
 import { registerCleanup } from './cleanup';
 import { createFakeCamera } from './fakeCamera';
 import { createFakePrinter } from './fakePrinter';
-import { createFakeClock, createFakeFilePicker, createRecordingShareSheet } from './fakes';
+import { createFakeClock, createFakeFilePicker, createFakeScheduler, createRecordingShareSheet } from './fakes';
 import { createNodeDatabaseOpener } from './nodeDatabaseOpener';
 
 export interface TestDeviceOptions {
@@ -65,6 +65,7 @@ export function createTestDependencies({
     printer: createFakePrinter(),
     random: { generateId: randomUUID, generateBytes: async (byteCount: number) => randomBytes(byteCount) },
     scanSounds: { playSound: jest.fn() },
+    scheduler: createFakeScheduler(),
     secureStorage: createMemorySecureStorage(),
     shareSheet: createRecordingShareSheet(fileStorage),
   } satisfies AppDependencies;

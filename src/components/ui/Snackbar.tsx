@@ -5,6 +5,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SHADOWS, SIZES, SPACING, type ToneName } from '../../constants/theme';
+import { useAppContext } from '../../hooks/useAppContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { hideSnackbar, useSnackbarStore, type SnackbarMessage } from '../../store/snackbarStore';
 import { AppText } from './AppText';
@@ -22,6 +23,7 @@ const APPEARANCES: Record<SnackbarMessage['kind'], { icon: IconName; tone: ToneN
 /** Displays the message of `showSnackbar` at the top of the screen, clear of the keypad and the tab bar. */
 export function Snackbar(): ReactElement | null {
   const { t } = useTranslation();
+  const { scheduler } = useAppContext();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const message = useSnackbarStore((state) => state.message);
@@ -29,9 +31,8 @@ export function Snackbar(): ReactElement | null {
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timeoutId = setTimeout(hideSnackbar, APPEARANCES[message.kind].durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [message]);
+    return scheduler.startTimer(hideSnackbar, APPEARANCES[message.kind].durationMs);
+  }, [message, scheduler]);
 
   if (!message) return null;
   const { kind, text, action } = message;

@@ -11,10 +11,10 @@ const MAX_DELAY_MS = DAY_MS;
 
 /** Checks the entitlement at start, on return to the foreground, and when the subscription or its grace period ends. */
 export function useEntitlementRefresh(): void {
-  const { clock, subscriptionService } = useAppContext();
+  const { clock, scheduler, subscriptionService } = useAppContext();
 
   useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    let cancelTimer: (() => void) | undefined;
 
     function checkEntitlement(): void {
       useEntitlementStore.setState({ evaluationTime: clock.getTime() });
@@ -23,11 +23,11 @@ export function useEntitlementRefresh(): void {
     }
 
     const unsubscribe = useEntitlementStore.subscribe(({ entitlement, evaluationTime }) => {
-      clearTimeout(timeoutId);
+      cancelTimer?.();
       const phaseEndTime = getPhaseEndTime(entitlement, evaluationTime);
       if (phaseEndTime === null) return;
       const delayMs = Math.max(phaseEndTime - clock.getTime(), 0) + 1;
-      timeoutId = setTimeout(checkEntitlement, Math.min(delayMs, MAX_DELAY_MS));
+      cancelTimer = scheduler.startTimer(checkEntitlement, Math.min(delayMs, MAX_DELAY_MS));
     });
     const appStateListener = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') checkEntitlement();
@@ -37,7 +37,7 @@ export function useEntitlementRefresh(): void {
     return () => {
       unsubscribe();
       appStateListener.remove();
-      clearTimeout(timeoutId);
+      cancelTimer?.();
     };
-  }, [clock, subscriptionService]);
+  }, [clock, scheduler, subscriptionService]);
 }

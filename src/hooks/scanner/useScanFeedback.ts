@@ -16,15 +16,14 @@ interface ScanFeedback {
 }
 
 export function useScanFeedback(): ScanFeedback {
-  const { haptics, scanSounds } = useAppContext();
+  const { haptics, scanSounds, scheduler } = useAppContext();
   // A new object for each scan restarts the timeout when the same outcome repeats.
   const [feedback, setFeedback] = useState<{ outcome: ScanOutcome } | null>(null);
 
   useEffect(() => {
     if (!feedback) return;
-    const timeoutId = setTimeout(() => setFeedback(null), OUTCOME_DISPLAY_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [feedback]);
+    return scheduler.startTimer(() => setFeedback(null), OUTCOME_DISPLAY_DURATION_MS);
+  }, [feedback, scheduler]);
 
   const playFeedback = useCallback(
     (outcome: ScanOutcome): void => {
