@@ -8,41 +8,32 @@ import type { SessionSummary } from '../../domain/sessionSummary';
 import { getAccuracyPercent, getCompletionPercent } from '../../domain/summary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText, type AppTextProps } from '../ui/AppText';
+import { LabeledValue } from '../ui/LabeledValue';
 import { ProgressBar } from '../ui/ProgressBar';
 
 export function SessionRates({ session, totals }: SessionSummary): ReactElement {
   const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
   const { colors } = useTheme();
   const completionPercent = getCompletionPercent(totals);
   return (
     <View style={styles.container}>
       <View style={styles.rates}>
-        <Rate label={t('dashboard.completion')} percent={completionPercent} variant="display" />
+        <LabeledValue
+          label={t('dashboard.completion')}
+          value={formatPercent(completionPercent)}
+          valueVariant="display"
+        />
         {!isExpectedHidden(session) && (
-          <Rate label={t('dashboard.accuracy')} percent={getAccuracyPercent(totals)} variant="title" align="right" />
+          <LabeledValue
+            label={t('dashboard.accuracy')}
+            value={formatPercent(getAccuracyPercent(totals))}
+            valueVariant="title"
+            align="right"
+          />
         )}
       </View>
       <ProgressBar label={t('dashboard.progress')} fraction={completionPercent / 100} trackColor={colors.surface} />
-    </View>
-  );
-}
-
-interface RateProps extends Pick<AppTextProps, 'variant' | 'align'> {
-  label: string;
-  percent: number | null;
-}
-
-function Rate({ label, percent, variant, align }: RateProps): ReactElement {
-  const percentText = useFormatters().formatPercent(percent);
-  return (
-    <View accessible aria-label={`${label}: ${percentText}`}>
-      <AppText variant="overline" color="neutral" align={align}>
-        {label}
-      </AppText>
-      <AppText variant={variant} align={align}>
-        {percentText}
-      </AppText>
     </View>
   );
 }

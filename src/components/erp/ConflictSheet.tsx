@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { joinDetails } from '../../domain/itemText';
 import { getOffsetKeepingDifference, type ConflictItem, type ConflictResolution } from '../../domain/uploadPlan';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { LabeledValue } from '../ui/LabeledValue';
 import { ListGroup } from '../ui/ListGroup';
 import { OptionRow } from '../ui/OptionRow';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -87,12 +87,7 @@ function ConflictFigures({ item }: { item: ConflictItem }): ReactElement {
   return (
     <Card variant="banner" style={styles.figures}>
       {figures.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-          <AppText variant="secondary" color="neutral">
-            {label}
-          </AppText>
-          <AppText variant="headline">{value}</AppText>
-        </View>
+        <LabeledValue key={label} label={label} value={value} labelVariant="secondary" style={styles.figure} />
       ))}
     </Card>
   );

@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { LabeledValue } from '../ui/LabeledValue';
 
 interface ChangeBannerProps {
   figures: readonly { label: string; count: number }[];
@@ -18,12 +19,7 @@ export function ChangeBanner({ figures, message }: ChangeBannerProps): ReactElem
     <Card variant="banner" style={styles.banner}>
       <View style={styles.figures}>
         {figures.map(({ label, count }) => (
-          <View key={label} accessible aria-label={`${label}: ${formatInteger(count)}`} style={styles.figure}>
-            <AppText variant="overline" color="neutral">
-              {label}
-            </AppText>
-            <AppText variant="headline">{formatInteger(count)}</AppText>
-          </View>
+          <LabeledValue key={label} label={label} value={formatInteger(count)} style={styles.figure} />
         ))}
       </View>
       <AppText variant="secondary" color="neutral">

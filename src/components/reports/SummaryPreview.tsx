@@ -11,6 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { LabeledValue } from '../ui/LabeledValue';
 import { ValueFigures } from '../value/ValueFigures';
 
 interface SummaryPreviewProps {
@@ -26,7 +27,7 @@ export function SummaryPreview({ session, totals, valueSummary }: SummaryPreview
   const styles = useStyles();
   return (
     <Card style={styles.page}>
-      <View style={styles.masthead}>
+      <View style={styles.header}>
         <AppText variant="overline" color="brand">
           {t('reports.pdf.summaryTitle')}
         </AppText>
@@ -60,18 +61,13 @@ export function SummaryPreview({ session, totals, valueSummary }: SummaryPreview
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-      <AppText variant="secondary" color="neutral">
-        {label}
-      </AppText>
-      <AppText variant="title">{value}</AppText>
-    </View>
+    <LabeledValue label={label} value={value} labelVariant="secondary" valueVariant="title" style={styles.figure} />
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   page: { gap: SPACING.md },
-  masthead: { paddingBottom: SPACING.md, borderBottomWidth: 2, borderColor: colors.primary },
+  header: { paddingBottom: SPACING.md, borderBottomWidth: 2, borderColor: colors.primary },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm },
   figure: { minWidth: '33%', paddingRight: SPACING.sm },
   values: { paddingVertical: SPACING.md, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.surfaceMuted },

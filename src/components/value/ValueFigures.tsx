@@ -8,6 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useMoneyFormatters } from '../../hooks/value/useMoneyFormatters';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { LabeledValue } from '../ui/LabeledValue';
 
 // A longer amount does not fit a 360-point screen in the headline font.
 const MAX_HEADLINE_LENGTH = 17;
@@ -24,12 +25,11 @@ export function ValueFigures({ summary, currencyCode }: ValueFiguresProps): Reac
   const countedAmount = formatMoney(summary.counted);
   return (
     <View style={styles.figures}>
-      <View accessible aria-label={`${t('variance.value.net')}: ${netAmount}`}>
-        <AppText variant="overline" color="neutral">
-          {t('variance.value.net')}
-        </AppText>
-        <AppText variant={netAmount.length > MAX_HEADLINE_LENGTH ? 'section' : 'headline'}>{netAmount}</AppText>
-      </View>
+      <LabeledValue
+        label={t('variance.value.net')}
+        value={netAmount}
+        valueVariant={netAmount.length > MAX_HEADLINE_LENGTH ? 'section' : 'headline'}
+      />
       <View style={styles.row}>
         <AmountTile
           tone="red"
