@@ -12,7 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { IconTile } from '../ui/IconTile';
+import { IconHeading } from '../ui/IconHeading';
 
 interface EmptySearchProps {
   session: CountSession;
@@ -31,17 +31,11 @@ export function EmptySearch({ session, listQuery }: EmptySearchProps): ReactElem
   const messageKey = hasUnfilteredMatch ? 'filteredSearchMessage' : 'searchMessage';
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon="search" />
-        <View style={styles.texts}>
-          <AppText role="heading" variant="section">
-            {t('countList.empty.title')}
-          </AppText>
-          <AppText variant="secondary" color="neutral">
-            {t(`countList.empty.${messageKey}`, { searchText: searchText.trim() })}
-          </AppText>
-        </View>
-      </View>
+      <IconHeading
+        icon="search"
+        title={t('countList.empty.title')}
+        subtitle={t(`countList.empty.${messageKey}`, { searchText: searchText.trim() })}
+      />
       {spellings.length > 0 && (
         <View style={styles.spellings}>
           <AppText variant="label" color="neutral">
@@ -64,7 +58,5 @@ export function EmptySearch({ session, listQuery }: EmptySearchProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
   spellings: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { isReadOnly, type CountSession } from '../../domain/session';
 import { useMarkCriticalItems, useRecountTotals, useStartRecount } from '../../hooks/counting/useRecount';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { IconHeading } from '../ui/IconHeading';
 
 /** Offers to mark the critical items of a session in review, and to step through the marked items. */
 export function RecountCard({ session }: { session: CountSession }): ReactElement | null {
@@ -22,21 +21,13 @@ export function RecountCard({ session }: { session: CountSession }): ReactElemen
   const hasMarkedItems = totals.markedItemCount > 0;
   if (!hasMarkedItems && markableCount === 0) return null;
 
+  const title = hasMarkedItems
+    ? t('countList.recount.markedTitle', { count: totals.markedItemCount })
+    : t('countList.recount.suggestionTitle');
+  const subtitle = hasMarkedItems ? t('countList.recount.markedMessage') : t('countList.recount.suggestionMessage');
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon="flag" />
-        <View style={styles.texts}>
-          <AppText role="heading" variant="section">
-            {hasMarkedItems
-              ? t('countList.recount.markedTitle', { count: totals.markedItemCount })
-              : t('countList.recount.suggestionTitle')}
-          </AppText>
-          <AppText variant="secondary" color="neutral">
-            {hasMarkedItems ? t('countList.recount.markedMessage') : t('countList.recount.suggestionMessage')}
-          </AppText>
-        </View>
-      </View>
+      <IconHeading icon="flag" title={title} subtitle={subtitle} style={styles.heading} />
       {hasMarkedItems && (
         <Button label={t('countList.recount.start')} trailingIcon="arrow-right" onPress={startRecount} />
       )}
@@ -54,6 +45,5 @@ export function RecountCard({ session }: { session: CountSession }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
-  texts: { flex: 1 },
+  heading: { marginBottom: SPACING.xs },
 });

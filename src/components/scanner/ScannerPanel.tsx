@@ -8,9 +8,8 @@ import type { Scanner } from '../../hooks/scanner/useScanner';
 import { useBottomInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useSettingsStore } from '../../store/settingsStore';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/IconTile';
+import { IconHeading } from '../ui/IconHeading';
 import { CompactItemForm } from './CompactItemForm';
 
 const MODE_ICONS = { rapid: 'zap', lookup: 'maximize' } as const;
@@ -53,17 +52,13 @@ function ModeSummary(): ReactElement {
   const styles = useStyles();
   const mode = useSettingsStore((state) => (state.isRapidScanEnabled ? 'rapid' : 'lookup'));
   return (
-    <View style={styles.summary}>
-      <IconTile icon={MODE_ICONS[mode]} />
-      <View style={styles.summaryTexts}>
-        <AppText role="heading" variant="bodyStrong">
-          {t(`scanner.ready.${mode}.title`)}
-        </AppText>
-        <AppText variant="secondary" color="neutral">
-          {t(`scanner.ready.${mode}.message`)}
-        </AppText>
-      </View>
-    </View>
+    <IconHeading
+      icon={MODE_ICONS[mode]}
+      title={t(`scanner.ready.${mode}.title`)}
+      subtitle={t(`scanner.ready.${mode}.message`)}
+      titleVariant="bodyStrong"
+      style={styles.summary}
+    />
   );
 }
 
@@ -77,13 +72,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.screen },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingBottom: SPACING.lg,
-    borderBottomWidth: 1,
-    borderColor: colors.surfaceMuted,
-  },
-  summaryTexts: { flex: 1 },
+  summary: { paddingBottom: SPACING.lg, borderBottomWidth: 1, borderColor: colors.surfaceMuted },
 }));
