@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { combineCounts } from '../../services/combine/combineCounts';
 import type { CombinePlan } from '../../services/combine/planCombination';
 import { ConfirmFooter } from '../import/ConfirmFooter';
 import { ScreenScrollView } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenList';
 import { Skeleton } from '../ui/Skeleton';
 import { StateCard } from '../ui/StateCard';
 import { CombineSummary } from './CombineSummary';
@@ -71,12 +71,10 @@ function CombinePlanView({
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={conflicts}
         extraData={choicesByItemId}
         keyExtractor={({ item }) => item.id}
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
         ListHeaderComponent={
           <View style={styles.header}>
             {sourceCard}
@@ -106,8 +104,4 @@ function CombinePlanView({
   );
 }
 
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -SPACING.screen },
-  listContent: { paddingHorizontal: SPACING.screen },
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

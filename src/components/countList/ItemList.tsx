@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
+import { SIZES } from '../../constants/theme';
 import type { Item } from '../../domain/item';
 import type { ItemListQuery } from '../../domain/itemList';
 import { isExpectedHidden, type CountSession } from '../../domain/session';
 import { useItemList } from '../../hooks/items/useItemList';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { QueryView } from '../ui/QueryView';
+import { ScreenList } from '../ui/ScreenList';
 import { EmptyList } from './EmptyList';
 import { ItemRow } from './ItemRow';
 
@@ -49,25 +50,17 @@ export function ItemList({ session, listQuery }: ItemListProps): ReactElement {
   return (
     <QueryView query={itemsQuery}>
       {(items) => (
-        <View style={styles.fullWidth}>
-          <FlashList
-            ref={listRef}
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={(item) => item.id}
-            ListEmptyComponent={itemsQuery.hasNextPage ? null : <EmptyList session={session} listQuery={listQuery} />}
-            // Anchoring would leave a row that Undo restores at the top outside the viewport.
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            onEndReached={loadNextPage}
-            onEndReachedThreshold={2}
-            contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingBottom }}
-          />
-        </View>
+        <ScreenList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.id}
+          ListEmptyComponent={itemsQuery.hasNextPage ? null : <EmptyList session={session} listQuery={listQuery} />}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+          paddingBottom={paddingBottom}
+        />
       )}
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({ fullWidth: { flex: 1, marginHorizontal: -SPACING.screen } });

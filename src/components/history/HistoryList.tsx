@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { useIsPremium } from '../../hooks/premium/usePremiumGate';
 import { useBottomInset } from '../../hooks/useTabBarInset';
 import { AnalyticsLockCard } from '../dashboard/AnalyticsLockCard';
 import { SessionCard } from '../sessions/SessionCard';
+import { ScreenList } from '../ui/ScreenList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StateCard } from '../ui/StateCard';
 import { AccuracyTrendCard } from './AccuracyTrendCard';
@@ -32,34 +32,32 @@ export function HistoryList({ summaries }: HistoryListProps): ReactElement {
   }
 
   return (
-    <View style={styles.fullWidth}>
-      <FlashList
-        data={archivedSummaries}
-        keyExtractor={({ session }) => session.id}
-        renderItem={({ item: { session, totals } }) => (
-          <View style={styles.row}>
-            {/* The key stops a recycled row from keeping the open prompt of another session. */}
-            <SessionCard key={session.id} session={session} totals={totals} onSelected={openDashboard} />
-          </View>
-        )}
-        ListHeaderComponent={
-          <View style={styles.row}>
-            <TrendSection summaries={summaries} />
-            {archivedSummaries.length > 0 && (
-              <SectionHeader title={t('sessions.history.archivedCount', { count: archivedSummaries.length })} />
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <StateCard
-            icon="archive"
-            title={t('sessions.history.emptyTitle')}
-            message={t('sessions.history.emptyMessage')}
-          />
-        }
-        contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingBottom: bottomInset }}
-      />
-    </View>
+    <ScreenList
+      data={archivedSummaries}
+      keyExtractor={({ session }) => session.id}
+      renderItem={({ item: { session, totals } }) => (
+        <View style={styles.row}>
+          {/* The key stops a recycled row from keeping the open prompt of another session. */}
+          <SessionCard key={session.id} session={session} totals={totals} onSelected={openDashboard} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.row}>
+          <TrendSection summaries={summaries} />
+          {archivedSummaries.length > 0 && (
+            <SectionHeader title={t('sessions.history.archivedCount', { count: archivedSummaries.length })} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <StateCard
+          icon="archive"
+          title={t('sessions.history.emptyTitle')}
+          message={t('sessions.history.emptyMessage')}
+        />
+      }
+      paddingBottom={bottomInset}
+    />
   );
 }
 
@@ -78,7 +76,4 @@ function TrendSection({ summaries }: HistoryListProps): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  fullWidth: { flex: 1, marginHorizontal: -SPACING.screen },
-  row: { gap: SPACING.md, paddingBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ row: { gap: SPACING.md, paddingBottom: SPACING.md } });

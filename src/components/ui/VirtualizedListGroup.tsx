@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { ScreenList } from './ScreenList';
 
 interface VirtualizedListGroupProps<Row> {
   rows: readonly Row[];
@@ -15,7 +15,7 @@ interface VirtualizedListGroupProps<Row> {
   onEndReached?: () => void;
 }
 
-/** Looks like a ListGroup, for any number of rows. It fills its parent, which has the screen margin. */
+/** A virtualized list with the appearance of a ListGroup. It fills its parent, which has the screen margin. */
 export function VirtualizedListGroup<Row extends { id: string | number }>({
   rows,
   renderRow,
@@ -25,32 +25,23 @@ export function VirtualizedListGroup<Row extends { id: string | number }>({
 }: VirtualizedListGroupProps<Row>): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.fullWidth}>
-      <FlashList
-        data={rows}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item: row, index }) => (
-          <View style={[styles.cell, index === 0 && styles.firstCell, index === rows.length - 1 && styles.lastCell]}>
-            {index > 0 && <View style={styles.divider} />}
-            {renderRow(row)}
-          </View>
-        )}
-        ListHeaderComponent={header ? <View style={styles.sections}>{header}</View> : null}
-        ListFooterComponent={footer ? <View style={styles.sections}>{footer}</View> : null}
-        // By default FlashList keeps the first row in place, which would scroll a new notice in the header out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        onEndReached={onEndReached}
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <ScreenList
+      data={rows}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item: row, index }) => (
+        <View style={[styles.cell, index === 0 && styles.firstCell, index === rows.length - 1 && styles.lastCell]}>
+          {index > 0 && <View style={styles.divider} />}
+          {renderRow(row)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View style={styles.sections}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.sections}>{footer}</View> : null}
+      onEndReached={onEndReached}
+    />
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  fullWidth: { flex: 1, marginHorizontal: -SPACING.screen },
-  content: { paddingHorizontal: SPACING.screen },
   sections: { gap: SPACING.md, paddingBottom: SPACING.md },
   cell: {
     overflow: 'hidden',
