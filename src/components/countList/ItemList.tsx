@@ -8,6 +8,7 @@ import type { Item } from '../../domain/item';
 import type { ItemListQuery } from '../../domain/itemList';
 import { isExpectedHidden, type CountSession } from '../../domain/session';
 import { useItemList } from '../../hooks/items/useItemList';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { QueryView } from '../ui/QueryView';
 import { ScreenList } from '../ui/ScreenList';
@@ -43,10 +44,6 @@ export function ItemList({ session, listQuery }: ItemListProps): ReactElement {
     [isBlind, openItem],
   );
 
-  function loadNextPage(): void {
-    if (itemsQuery.hasNextPage) void itemsQuery.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <QueryView query={itemsQuery}>
       {(items) => (
@@ -56,7 +53,7 @@ export function ItemList({ session, listQuery }: ItemListProps): ReactElement {
           renderItem={renderItem}
           keyExtractor={(item) => item.id}
           ListEmptyComponent={itemsQuery.hasNextPage ? null : <EmptyList session={session} listQuery={listQuery} />}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(itemsQuery)}
           onEndReachedThreshold={2}
           paddingBottom={paddingBottom}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CountSession } from '../../domain/session';
 import { getExclusionReason, type ExclusionReason } from '../../domain/uploadPlan';
 import { useSyncIssues } from '../../hooks/erp/useSyncSummary';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -53,7 +54,7 @@ function ExcludedItemsSheet({ session, onClose }: { session: CountSession; onClo
               const reasonText = t(`erp.failures.reasons.${reason}`);
               return <SyncIssueRow session={session} item={item} reasonText={reasonText} icon={REASON_ICONS[reason]} />;
             }}
-            onEndReached={() => void itemsQuery.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(itemsQuery)}
           />
         )}
       </QueryView>

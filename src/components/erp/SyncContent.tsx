@@ -8,6 +8,7 @@ import { isConflictItem, type ConflictItem, type FailureAction } from '../../dom
 import { useErpSync } from '../../hooks/erp/useErpSync';
 import { useStartRecount } from '../../hooks/erp/useStartRecount';
 import { useSyncIssues } from '../../hooks/erp/useSyncSummary';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { QueryView } from '../ui/QueryView';
 import { ScreenFooter } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -60,7 +61,7 @@ export function SyncContent({ session, connection, summary }: Omit<SyncSectionPr
           </>
         }
         footer={summary.excludedCount > 0 && <ExcludedItems session={session} itemCount={summary.excludedCount} />}
-        onEndReached={() => void failuresQuery.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(failuresQuery)}
       />
       <ScreenFooter>{!isReadOnly(session) && <SyncButtons {...sectionProps} />}</ScreenFooter>
       {reviewedItem && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '../../domain/item';
 import { joinDetails } from '../../domain/itemText';
 import { useItemList } from '../../hooks/items/useItemList';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
 import { SearchField } from '../ui/SearchField';
@@ -18,7 +19,7 @@ interface ItemPickerProps {
 export function ItemPicker({ sessionId, onSelect }: ItemPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const listQuery = useItemList({ sessionId, filter: 'all', order: 'file', searchText });
+  const itemsQuery = useItemList({ sessionId, filter: 'all', order: 'file', searchText });
   return (
     <>
       {/* The field keeps its focus after Enter, so a handheld scanner can search by the item's own barcode. */}
@@ -29,7 +30,7 @@ export function ItemPicker({ sessionId, onSelect }: ItemPickerProps): ReactEleme
         value={searchText}
         onChangeText={setSearchText}
       />
-      <QueryView query={listQuery}>
+      <QueryView query={itemsQuery}>
         {(items) =>
           items.length === 0 ? (
             <StateCard
@@ -48,7 +49,7 @@ export function ItemPicker({ sessionId, onSelect }: ItemPickerProps): ReactEleme
                   onPress={() => onSelect(item)}
                 />
               )}
-              onEndReached={() => void listQuery.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={() => loadNextPage(itemsQuery)}
             />
           )
         }

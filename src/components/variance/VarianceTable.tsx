@@ -11,6 +11,7 @@ import type { CountSession } from '../../domain/session';
 import type { StatusTotals } from '../../domain/summary';
 import { getCountStatus } from '../../domain/variance';
 import { useItemList } from '../../hooks/items/useItemList';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { useBottomInset } from '../../hooks/useTabBarInset';
 import { useMoneyFormatters } from '../../hooks/value/useMoneyFormatters';
 import { Card } from '../ui/Card';
@@ -30,7 +31,7 @@ export function VarianceTable({ session, totals, order }: VarianceTableProps): R
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const { formatVarianceValue } = useMoneyFormatters(session.currencyCode);
-  const listQuery = useItemList({ sessionId: session.id, filter: 'all', order });
+  const itemsQuery = useItemList({ sessionId: session.id, filter: 'all', order });
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemDetail', { itemId }), [navigation]);
 
   function getValueText(item: Item): string | null {
@@ -50,7 +51,7 @@ export function VarianceTable({ session, totals, order }: VarianceTableProps): R
   }
 
   return (
-    <QueryView query={listQuery}>
+    <QueryView query={itemsQuery}>
       {(items) => (
         <Card style={[styles.table, { marginBottom: bottomInset }]}>
           <ComparisonHeader />
@@ -61,7 +62,7 @@ export function VarianceTable({ session, totals, order }: VarianceTableProps): R
             // Otherwise the scroll position follows a corrected item to its new index in the list.
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReachedThreshold={2}
-            onEndReached={() => void listQuery.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(itemsQuery)}
           />
         </Card>
       )}
