@@ -9,6 +9,8 @@ export type CountStatus = Severity | 'pending';
 /** In severity order. The index of a status is its stored `severityRank`. */
 export const COUNT_STATUSES: readonly CountStatus[] = ['red', 'orange', 'yellow', 'green', 'pending'];
 
+export const ASCENDING_SEVERITIES: readonly Severity[] = ['green', 'yellow', 'orange', 'red'];
+
 export interface ItemQuantities {
   expectedQty: Quantity;
   /** `null` means pending. 0 is a count. */

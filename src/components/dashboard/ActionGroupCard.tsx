@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ToneName } from '../../constants/theme';
 import type { ActionGroup } from '../../domain/actionItems';
 import type { Item } from '../../domain/item';
-import { ORANGE_MAX_PERCENT, YELLOW_MAX_PERCENT } from '../../domain/variance';
 import { useOpenCountList } from '../../hooks/dashboard/useOpenCountList';
+import { THRESHOLD_VALUES } from '../../locales/severityRange';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -39,10 +39,7 @@ export function ActionGroupCard({ group, firstItems, itemCount }: ActionGroupCar
           icon="more-horizontal"
           tone={tone}
           title={t(`dashboard.actions.${group}.more`, { count: remainingItemCount })}
-          subtitle={t(`dashboard.actions.${group}.rule`, {
-            yellowMax: YELLOW_MAX_PERCENT,
-            orangeMax: ORANGE_MAX_PERCENT,
-          })}
+          subtitle={t(`dashboard.actions.${group}.rule`, THRESHOLD_VALUES)}
           onPress={() => openCountList(group)}
         />
       )}

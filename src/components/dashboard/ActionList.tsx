@@ -5,8 +5,8 @@ import { ACTION_GROUPS, type ActionGroup } from '../../domain/actionItems';
 import { isExpectedHidden } from '../../domain/session';
 import type { SessionSummary } from '../../domain/sessionSummary';
 import { getItemCount } from '../../domain/summary';
-import { YELLOW_MAX_PERCENT } from '../../domain/variance';
 import { useActionItems } from '../../hooks/dashboard/useActionItems';
+import { THRESHOLD_VALUES } from '../../locales/severityRange';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
@@ -29,7 +29,7 @@ export function ActionList({ session, totals }: SessionSummary): ReactElement {
           subtitle={
             isExpectedHidden(session)
               ? t('dashboard.actions.none.blindMessage')
-              : t('dashboard.actions.none.message', { yellowMax: YELLOW_MAX_PERCENT })
+              : t('dashboard.actions.none.message', THRESHOLD_VALUES)
           }
         />
       </ListGroup>

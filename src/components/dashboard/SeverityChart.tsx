@@ -5,14 +5,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { getItemCount, type StatusTotals } from '../../domain/summary';
-import { ORANGE_MAX_PERCENT, YELLOW_MAX_PERCENT, type Severity } from '../../domain/variance';
+import { ASCENDING_SEVERITIES, type Severity } from '../../domain/variance';
 import { useFormatters } from '../../hooks/useFormatters';
+import { THRESHOLD_VALUES } from '../../locales/severityRange';
 import { AppText, MAX_FONT_SCALE } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SectionHeader } from '../ui/SectionHeader';
 
-const SEVERITIES: readonly Severity[] = ['green', 'yellow', 'orange', 'red'];
 const BAR_HEIGHT = 18;
 // The text columns have fixed widths so that the bars align. These are the widths at the default text size.
 const LABEL_WIDTH = 72;
@@ -29,7 +29,7 @@ export function SeverityChart({ totals }: { totals: StatusTotals }): ReactElemen
         title={t('dashboard.chart.title')}
         action={{ label: t('dashboard.chart.seeTable'), onPress: () => navigation.navigate('Variance') }}
       />
-      {SEVERITIES.map((severity) => (
+      {ASCENDING_SEVERITIES.map((severity) => (
         <SeverityBar key={severity} severity={severity} totals={totals} />
       ))}
     </Card>
@@ -40,7 +40,7 @@ function SeverityBar({ severity, totals }: { severity: Severity; totals: StatusT
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const label = t(`dashboard.chart.${severity}`, { yellowMax: YELLOW_MAX_PERCENT, orangeMax: ORANGE_MAX_PERCENT });
+  const label = t(`dashboard.chart.${severity}`, THRESHOLD_VALUES);
   const itemCount = totals[severity];
   const fraction = itemCount === 0 ? 0 : itemCount / getItemCount(totals, 'counted');
   return (

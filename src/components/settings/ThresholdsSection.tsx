@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Severity } from '../../domain/variance';
+import { ASCENDING_SEVERITIES } from '../../domain/variance';
 import { getSeverityRange } from '../../locales/severityRange';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-
-const ASCENDING_SEVERITIES: readonly Severity[] = ['green', 'yellow', 'orange', 'red'];
 
 export function ThresholdsSection(): ReactElement {
   const { t } = useTranslation();

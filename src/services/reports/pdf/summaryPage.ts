@@ -1,13 +1,12 @@
 import type { ValueSummary } from '../../../domain/money';
 import { SUMMARY_FIGURES } from '../../../domain/report';
 import { getAccuracyPercent, getCompletionPercent, getItemCount } from '../../../domain/summary';
-import type { Severity } from '../../../domain/variance';
+import { ASCENDING_SEVERITIES } from '../../../domain/variance';
 import { getSeverityRange } from '../../../locales/severityRange';
 import { renderLocationSummary } from './locationTable';
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
 
-const CHART_SEVERITIES: readonly Severity[] = ['green', 'yellow', 'orange', 'red'];
 // A severity with any items stays visible however small its share is.
 const MIN_BAR_PERCENT = 0.6;
 // Four longer amounts fit across the page only in a smaller font.
@@ -73,7 +72,7 @@ function renderFigures({ t, formatters: { formatInteger, formatPercent }, totals
 
 function renderSeverityChart({ t, formatters, totals }: ReportData): Markup {
   const countedItemCount = getItemCount(totals, 'counted');
-  const rows = CHART_SEVERITIES.map((severity) => {
+  const rows = ASCENDING_SEVERITIES.map((severity) => {
     const itemCount = totals[severity];
     const barPercent = itemCount === 0 ? 0 : Math.max((itemCount * 100) / countedItemCount, MIN_BAR_PERCENT);
     return markup`
