@@ -13,8 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
-
-export type ConnectionStatus = 'connected' | 'syncing' | 'offline' | 'disconnected';
+import type { ConnectionStatus } from './connectionStatus';
 
 const STATUS_TONES: Record<ConnectionStatus, ToneName> = {
   connected: 'green',

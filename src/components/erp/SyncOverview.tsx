@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { isConnectionError, isSessionServer } from '../../domain/erpConnection';
-import { getErrorCode } from '../../domain/errors';
 import { isReadOnly } from '../../domain/session';
 import { SYNC_MODES, type SyncMode } from '../../domain/syncState';
 import { getPendingUploadCount } from '../../domain/syncSummary';
@@ -12,7 +10,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui/AppText';
 import { MetricCard } from '../ui/MetricCard';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { SyncBanner, type ConnectionStatus } from './SyncBanner';
+import { getConnectionStatus } from './connectionStatus';
+import { SyncBanner } from './SyncBanner';
 import { SyncNotice } from './SyncNotice';
 import type { SyncSectionProps } from './syncSectionProps';
 
@@ -53,13 +52,6 @@ export function SyncOverview({ onSelectMode, ...sectionProps }: SyncOverviewProp
       </View>
     </>
   );
-}
-
-function getConnectionStatus({ session, connection, sync }: SyncSectionProps): ConnectionStatus {
-  if (sync.runningSync) return 'syncing';
-  if (!connection?.hasApiKey || !isSessionServer(session, connection)) return 'disconnected';
-  if (!sync.error) return 'connected';
-  return isConnectionError(getErrorCode(sync.error)) ? 'disconnected' : 'offline';
 }
 
 const styles = StyleSheet.create({
