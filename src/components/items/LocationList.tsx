@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemListQuery } from '../../domain/itemList';
 import { useLocationTotals, useSessionTotals } from '../../hooks/sessions/useTotals';
-import { LocationOption } from '../countList/LocationOption';
 import { QueryView } from '../ui/QueryView';
+import { LocationOption } from './LocationOption';
 
 interface LocationListProps {
   sessionId: string;

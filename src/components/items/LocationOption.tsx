@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { getCompletionPercent, getItemCount, type StatusTotals } from '../../domain/summary';
+import { getCompletionPercent, type StatusTotals } from '../../domain/summary';
+import { useProgressText } from '../../hooks/sessions/useProgressText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -18,12 +18,8 @@ interface LocationOptionProps {
 }
 
 export function LocationOption({ name, totals, isSelected, onPress }: LocationOptionProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const progressText = t('sessions.progress', {
-    counted: getItemCount(totals, 'counted'),
-    count: getItemCount(totals, 'all'),
-  });
+  const progressText = useProgressText(totals);
   return (
     <Card
       role="radio"
