@@ -12,8 +12,9 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { ConfirmFooter } from './ConfirmFooter';
 import { MergeSummary } from './MergeSummary';
 import { getPreviewTitle, PreviewItems } from './PreviewItems';
-import { SourceCard, type ReviewProps } from './SourceCard';
+import { SourceCard } from './SourceCard';
 import { SummaryTiles } from './SummaryTiles';
+import type { ReviewProps } from './types';
 
 /** The preview of a CSV file that the app exported. */
 export function BackupReview(props: ReviewProps<BackupFile>): ReactElement {

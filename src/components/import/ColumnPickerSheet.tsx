@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listFieldHeaders, type ColumnMapping, type ImportField } from '../../domain/importMapping';
-import { toggleElement } from '../../hooks/import/useImportPreview';
+import { toggleElement } from '../../domain/toggleElement';
 import { toQuantityColumns } from '../../services/import/quantityColumns';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';

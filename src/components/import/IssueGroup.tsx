@@ -9,8 +9,8 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import type { PreviewSectionProps } from './ColumnsSection';
 import { IssueRow } from './IssueRow';
+import type { PreviewSectionProps } from './types';
 
 const VISIBLE_ISSUE_COUNT = 3;
 

@@ -9,9 +9,9 @@ import { ListGroup } from '../ui/ListGroup';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { ColumnPickerSheet } from './ColumnPickerSheet';
-import type { PreviewSectionProps } from './ColumnsSection';
 import { MappingFieldRow } from './MappingFieldRow';
 import { SavedMappingList } from './SavedMappingList';
+import type { PreviewSectionProps } from './types';
 
 export function MappingSheet({
   preview,

@@ -7,9 +7,9 @@ import type { QuestionText } from '../../services/import/questionText';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { StateCard } from '../ui/StateCard';
-import type { PreviewSectionProps } from './ColumnsSection';
 import { MappingSheet } from './MappingSheet';
 import { TemplateRow } from './TemplateRow';
+import type { PreviewSectionProps } from './types';
 
 interface MissingColumnsCardProps extends PreviewSectionProps {
   missingColumns: MissingColumns;

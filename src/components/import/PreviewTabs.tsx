@@ -5,9 +5,9 @@ import { groupBy } from '../../domain/groupBy';
 import { countRejectedRows, ROW_ERROR_CODES, ROW_WARNING_CODES } from '../../services/import/rowIssues';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import type { PreviewSectionProps } from './ColumnsSection';
 import { IssueGroup } from './IssueGroup';
 import { getPreviewTitle, PreviewItems } from './PreviewItems';
+import type { PreviewSectionProps } from './types';
 
 /** Opens on the issues when the file has any. */
 export function PreviewTabs({ preview, isExpectedHidden }: PreviewSectionProps): ReactElement {

@@ -15,8 +15,9 @@ import { MappingSuggestion } from './MappingSuggestion';
 import { MergeSummary } from './MergeSummary';
 import { PreviewTabs } from './PreviewTabs';
 import { QuestionCard } from './QuestionCard';
-import { SourceCard, type ReviewProps } from './SourceCard';
+import { SourceCard } from './SourceCard';
 import { SummaryTiles } from './SummaryTiles';
+import type { ReviewProps } from './types';
 
 export function ProductListReview(props: ReviewProps<ProductListFile>): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useColumnSamples } from '../../hooks/import/useColumnSamples';
 import { listQuantityCandidates } from '../../services/import/quantityColumns';
 import { Notice } from '../ui/Notice';
 import { OptionSheet } from '../ui/OptionSheet';
-import type { PreviewSectionProps } from './ColumnsSection';
+import type { PreviewSectionProps } from './types';
 
 /** Points out that another column could be the quantity, and lets every user switch to it. */
 export function QuantityColumnNotice({ preview, isExpectedHidden }: PreviewSectionProps): ReactElement | null {

@@ -9,8 +9,8 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { StateCard } from '../ui/StateCard';
-import type { PreviewSectionProps } from './ColumnsSection';
 import { MissingColumnsCard } from './MissingColumnsCard';
+import type { PreviewSectionProps } from './types';
 
 export function QuestionCard({ question, ...props }: PreviewSectionProps & { question: ImportQuestion }): ReactElement {
   const { t } = useTranslation();

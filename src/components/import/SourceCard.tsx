@@ -3,19 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { ImportDestination } from '../../hooks/import/useImportDestination';
-import type { ImportFileState } from '../../hooks/import/useImportFile';
-import type { ImportFile } from '../../services/import/readImportFile';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { DestinationSheet, getDestinationTextKey } from './DestinationSheet';
-
-export interface ReviewProps<File extends ImportFile = ImportFile> {
-  file: File;
-  fileState: ImportFileState;
-  destination: ImportDestination;
-}
+import type { ReviewProps } from './types';
 
 /** Shows the file and the session that it is imported into. */
 export function SourceCard({ file, fileState, destination, detail }: ReviewProps & { detail: string }): ReactElement {

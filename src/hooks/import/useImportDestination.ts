@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { isExpectedHidden, type CountMode, type CountSession } from '../../domain/session';
+import { getDefaultSessionName } from '../../services/import/defaultSessionName';
 import type { ImportFile } from '../../services/import/readImportFile';
 
 export type DestinationType = 'new' | 'merge' | 'combine';
@@ -21,17 +22,6 @@ export interface ImportDestination {
   setCountMode: (countMode: CountMode) => void;
 }
 
-/** "stock_january.xlsx" gives "Stock january". A hyphen between digits is kept, because it is part of a date. */
-function getDefaultName(file: ImportFile): string {
-  if (file.type === 'backup') return file.backup.session.name || file.name;
-  const words = file.name
-    .replace(/\.\w+$/, '')
-    .replace(/_+|-(?!\d)/g, ' ')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return words === '' ? file.name : words.charAt(0).toUpperCase() + words.slice(1);
-}
-
 export function useImportDestination(
   file: ImportFile,
   openSession: CountSession | null,
@@ -42,7 +32,7 @@ export function useImportDestination(
   if (openSession) availableTypes.push('merge');
 
   const [type, setType] = useState(availableTypes.includes(initialType) ? initialType : 'new');
-  const [nameText, setNameText] = useState(getDefaultName(file));
+  const [nameText, setNameText] = useState(getDefaultSessionName(file));
   const [countMode, setCountMode] = useState<CountMode>('standard');
 
   const targetSession = type === 'new' ? null : openSession;
@@ -54,7 +44,7 @@ export function useImportDestination(
     availableTypes,
     openSession,
     targetSession,
-    name: nameText.trim() || getDefaultName(file),
+    name: nameText.trim() || getDefaultSessionName(file),
     countMode,
     isExpectedHidden: isTargetBlind || (file.type === 'backup' && isExpectedHidden(file.backup.session)),
     setType,

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ColumnMapping } from '../../domain/importMapping';
+import { toggleElement } from '../../domain/toggleElement';
 import {
   buildImportPreview,
   DEFAULT_CHOICES,
@@ -23,10 +24,6 @@ export interface ImportPreviewState extends ImportPreview {
   selectQuantityHeader: (header: string) => void;
   toggleFix: (code: FixCode) => void;
   toggleLocation: (header: string) => void;
-}
-
-export function toggleElement<Element>(elements: readonly Element[], element: Element): Element[] {
-  return elements.includes(element) ? elements.filter((other) => other !== element) : [...elements, element];
 }
 
 export function useImportPreview(defaultTable: Table): ImportPreviewState {
