@@ -20,5 +20,6 @@ export interface LaunchOptions extends DatabaseFaults {
 /** Reads the JSON in the page's `launch` query parameter. */
 export function readLaunchOptions(): LaunchOptions {
   if (Platform.OS !== 'web') return {};
+  // A developer or a test supplies this JSON, so it is not validated.
   return JSON.parse(new URLSearchParams(window.location.search).get('launch') ?? '{}') as LaunchOptions;
 }

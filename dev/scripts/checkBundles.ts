@@ -7,12 +7,17 @@ const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|test|bench)\/|^\/?src\/.*\.test\.tsx?$/;
 const APP_MODULE_PATTERN = /^\/?src\/App\.tsx$/;
 
+/** The source map format requires this field. */
+interface SourceMap {
+  sources: string[];
+}
+
 function listBundledModules(platform: string): string[] {
   const bundleDirectory = path.join('dist', '_expo', 'static', 'js', platform);
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
     .map((fileName) => readFileSync(path.join(bundleDirectory, fileName), 'utf8'))
-    .flatMap((sourceMap) => (JSON.parse(sourceMap) as { sources: string[] }).sources);
+    .flatMap((sourceMap) => (JSON.parse(sourceMap) as SourceMap).sources);
 }
 
 for (const platform of PLATFORMS) {

@@ -6,6 +6,7 @@ export async function listImportMappings(reader: SqlReader): Promise<ImportMappi
   const rows = await reader.getAll<Record<keyof ImportMapping, string>>(
     'SELECT id, name, columns FROM importMappings ORDER BY rowid DESC',
   );
+  // Only saveImportMapping writes this JSON.
   return rows.map((row) => ({ ...row, columns: JSON.parse(row.columns) as ColumnMapping }));
 }
 

@@ -19,6 +19,7 @@ const MUTABLE_COLUMNS: readonly (keyof SessionRow)[] = [
 ];
 
 export function toSession(row: SessionRow): CountSession {
+  // Only toSessionRow writes this JSON.
   return { ...row, erpLocationIds: JSON.parse(row.erpLocationIds) as number[] };
 }
 

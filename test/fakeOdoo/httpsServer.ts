@@ -56,8 +56,10 @@ export async function startHttpsServer(odoo: FakeOdoo) {
   // An idle timeout could close a connection just as a slow test reuses it.
   server.keepAliveTimeout = 0;
   await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
+  // The address is a string only for a pipe, and null only before the server listens.
+  const { port } = server.address() as AddressInfo;
   return {
-    url: `https://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}`,
+    url: `https://${LOOPBACK_ADDRESS}:${port}`,
     closeServer: async () => {
       server.close();
       server.closeAllConnections();

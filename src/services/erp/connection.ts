@@ -24,6 +24,7 @@ export interface SavedConnection extends ErpConnection {
 
 async function findApiKey({ secureStorage }: ErpContext, url: string): Promise<string | null> {
   const secret = await secureStorage.getSecret('erpApiKey');
+  // Only testAndSaveConnection writes this JSON.
   const storedKey = secret === null ? null : (JSON.parse(secret) as StoredApiKey);
   return storedKey?.url === url ? storedKey.apiKey : null;
 }
