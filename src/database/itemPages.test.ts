@@ -1,4 +1,4 @@
-import { assert, asyncProperty, integer } from 'fast-check';
+import fc from 'fast-check';
 
 import type { ItemSeed } from '../../dev/seedSession';
 import { ITEM_ORDERS, itemSeedsArbitrary, listFiltersArbitrary } from '../../test/support/itemListArbitraries';
@@ -43,18 +43,23 @@ function getExpectedItems(items: Item[], query: ItemListQuery) {
 describe.each(ITEM_ORDERS)('pages in %s order', (order) => {
   it('concatenate to the sorted, filtered items', async () => {
     const context = await createTestContext();
-    const pageSizeArbitrary = integer({ min: 1, max: 5 });
+    const pageSizeArbitrary = fc.integer({ min: 1, max: 5 });
 
-    await assert(
-      asyncProperty(itemSeedsArbitrary, listFiltersArbitrary, pageSizeArbitrary, async (seeds, filters, pageSize) => {
-        const { session, items } = await addTestSession(context, seeds);
-        const query = { ...filters, order, sessionId: session.id };
-        const listedItems: Item[] = [];
+    await fc.assert(
+      fc.asyncProperty(
+        itemSeedsArbitrary,
+        listFiltersArbitrary,
+        pageSizeArbitrary,
+        async (seeds, filters, pageSize) => {
+          const { session, items } = await addTestSession(context, seeds);
+          const query = { ...filters, order, sessionId: session.id };
+          const listedItems: Item[] = [];
 
-        await forEachItemBatch(context.database, query, (page) => void listedItems.push(...page), pageSize);
+          await forEachItemBatch(context.database, query, (page) => void listedItems.push(...page), pageSize);
 
-        expect(listedItems).toEqual(getExpectedItems(items, query));
-      }),
+          expect(listedItems).toEqual(getExpectedItems(items, query));
+        },
+      ),
       { numRuns: 60 },
     );
   });

@@ -1,4 +1,4 @@
-import { assert, oneof, property, string, webUrl } from 'fast-check';
+import fc from 'fast-check';
 
 import { parseServerUrl } from './erpConnection';
 
@@ -29,8 +29,8 @@ describe('parseServerUrl', () => {
   );
 
   it('returns a problem, or an https origin that it leaves unchanged', () => {
-    assert(
-      property(oneof(string(), webUrl({ withQueryParameters: true })), (text) => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.webUrl({ withQueryParameters: true })), (text) => {
         const result = parseServerUrl(text);
         if ('problem' in result) return;
         expect(result.url).toMatch(/^https:\/\/[^/?#@]+$/);

@@ -1,4 +1,4 @@
-import { assert, integer, property } from 'fast-check';
+import fc from 'fast-check';
 
 import { roundQuantity } from './erpStock';
 
@@ -13,8 +13,8 @@ describe('roundQuantity', () => {
   });
 
   it('returns the nearest quantity that the server can store', () => {
-    assert(
-      property(integer({ min: 0 }), integer({ min: 0, max: 3 }), (quantity, decimalCount) => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0 }), fc.integer({ min: 0, max: 3 }), (quantity, decimalCount) => {
         const step = 10 ** (3 - decimalCount);
         const roundedQuantity = roundQuantity(quantity, decimalCount);
         expect(roundedQuantity % step).toBe(0);

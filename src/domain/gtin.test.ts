@@ -1,4 +1,4 @@
-import { assert, integer, property } from 'fast-check';
+import fc from 'fast-check';
 
 import { listGtinForms, listGtinReadings, parseGtin } from './gtin';
 
@@ -33,8 +33,8 @@ describe('listGtinForms', () => {
   });
 
   it('contains every eight-digit code that reads as the GTIN', () => {
-    assert(
-      property(integer({ min: 0, max: 1_999_999 }), (number) => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 1_999_999 }), (number) => {
         for (const checkDigit of '0123456789') {
           const code = String(number).padStart(7, '0') + checkDigit;
           for (const gtin of listGtinReadings(code)) expect(listGtinForms(gtin)).toContain(code);

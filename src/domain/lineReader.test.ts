@@ -1,4 +1,4 @@
-import { array, assert, boolean, constantFrom, infiniteStream, integer, property } from 'fast-check';
+import fc from 'fast-check';
 
 import { createLineReader, MIN_CLEARABLE_LINE_COUNT } from './lineReader';
 
@@ -29,24 +29,29 @@ describe('createLineReader', () => {
   });
 
   it('returns every code once, however events are coalesced and whichever clear() calls are discarded', () => {
-    const codeLists = array(constantFrom('1', '12', 'BX-10', 'BX-100'), { minLength: 200, maxLength: 200 });
-    const chunkLengthStreams = infiniteStream(integer({ min: 1, max: 20 }));
-    assert(
-      property(codeLists, chunkLengthStreams, infiniteStream(boolean()), (codes, chunkLengths, clearResults) => {
-        const readLines = createLineReader();
-        const remainingKeys = [...`${codes.join('\n')}\n`];
-        const readCodes: string[] = [];
-        let nativeText = '';
+    const codeLists = fc.array(fc.constantFrom('1', '12', 'BX-10', 'BX-100'), { minLength: 200, maxLength: 200 });
+    const chunkLengthStreams = fc.infiniteStream(fc.integer({ min: 1, max: 20 }));
+    fc.assert(
+      fc.property(
+        codeLists,
+        chunkLengthStreams,
+        fc.infiniteStream(fc.boolean()),
+        (codes, chunkLengths, clearResults) => {
+          const readLines = createLineReader();
+          const remainingKeys = [...`${codes.join('\n')}\n`];
+          const readCodes: string[] = [];
+          let nativeText = '';
 
-        while (remainingKeys.length > 0) {
-          nativeText += remainingKeys.splice(0, Number(chunkLengths.next().value)).join('');
-          const { newLines, isClearable } = readLines(nativeText);
-          readCodes.push(...newLines);
-          if (isClearable && clearResults.next().value) nativeText = '';
-        }
+          while (remainingKeys.length > 0) {
+            nativeText += remainingKeys.splice(0, Number(chunkLengths.next().value)).join('');
+            const { newLines, isClearable } = readLines(nativeText);
+            readCodes.push(...newLines);
+            if (isClearable && clearResults.next().value) nativeText = '';
+          }
 
-        expect(readCodes).toEqual(codes);
-      }),
+          expect(readCodes).toEqual(codes);
+        },
+      ),
     );
   });
 });

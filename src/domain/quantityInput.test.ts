@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, integer, oneof, property, string } from 'fast-check';
+import fc from 'fast-check';
 
 import { isQuantityInRange, MAX_QUANTITY, toQuantity } from './quantity';
 import { parseQuantity, toQuantityText } from './quantityInput';
@@ -43,17 +43,21 @@ describe('parseQuantity', () => {
   });
 
   it('reads back every quantity that toQuantityText writes', () => {
-    assert(
-      property(integer({ min: 0, max: MAX_QUANTITY }), constantFrom('.', ','), (quantity, decimalSeparator) => {
-        expect(parseQuantity(toQuantityText(quantity, decimalSeparator), decimalSeparator).quantity).toBe(quantity);
-      }),
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 0, max: MAX_QUANTITY }),
+        fc.constantFrom('.', ','),
+        (quantity, decimalSeparator) => {
+          expect(parseQuantity(toQuantityText(quantity, decimalSeparator), decimalSeparator).quantity).toBe(quantity);
+        },
+      ),
     );
   });
 
   it('returns a quantity in range or an error code for any text', () => {
-    const keypadText = array(constantFrom(...'0019.,×+- ')).map((keys) => keys.join(''));
-    assert(
-      property(oneof(string(), keypadText), (text) => {
+    const keypadText = fc.array(fc.constantFrom(...'0019.,×+- ')).map((keys) => keys.join(''));
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), keypadText), (text) => {
         const { quantity, errorCode } = parseQuantity(text, '.');
         expect(quantity === null ? errorCode !== null : isQuantityInRange(quantity)).toBe(true);
       }),

@@ -1,4 +1,4 @@
-import { array, assert, asyncProperty, constantFrom, nat, oneof, record } from 'fast-check';
+import fc from 'fast-check';
 
 import { quantityArbitrary } from '../../../test/support/itemListArbitraries';
 import { addTestSession, createTestContext, type TestContext } from '../../../test/support/testSession';
@@ -16,12 +16,12 @@ import type { SavedCount } from './writeCounts';
 const ITEMS = [0, 50, 100].map((units) => ({ expectedQty: toQuantity(units) }));
 const CARD_FILTERS = [...STANDARD_FILTERS, 'counted'] as const;
 
-const stepsArbitrary = array(
-  record({
-    type: constantFrom('replace', 'add', 'reset', 'undo'),
+const stepsArbitrary = fc.array(
+  fc.record({
+    type: fc.constantFrom('replace', 'add', 'reset', 'undo'),
     /** Selects the item, or for an undo one of the latest saves. */
-    index: nat(ITEMS.length - 1),
-    quantity: oneof({ arbitrary: quantityArbitrary, weight: 4 }, nat(MAX_QUANTITY)),
+    index: fc.nat(ITEMS.length - 1),
+    quantity: fc.oneof({ arbitrary: quantityArbitrary, weight: 4 }, fc.nat(MAX_QUANTITY)),
   }),
   { maxLength: 25, size: 'max' },
 );
@@ -31,8 +31,8 @@ async function checkRandomSequences(
   checkItems: (context: TestContext, sessionId: string, items: Item[]) => Promise<void>,
 ) {
   const context = await createTestContext();
-  await assert(
-    asyncProperty(stepsArbitrary, async (steps) => {
+  await fc.assert(
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
       const { session, items } = await addTestSession(context, ITEMS);
       const savedCounts: SavedCount[] = [];
       const saveCount = (itemId: string, operation: CountOperation) =>

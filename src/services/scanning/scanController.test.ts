@@ -1,4 +1,4 @@
-import { array, assert, asyncProperty, constantFrom, nat, oneof, string, tuple } from 'fast-check';
+import fc from 'fast-check';
 
 import { buildSerialCode, createTestScanController, EAN_13 } from '../../../test/support/testScanController';
 import { getStoredItem } from '../../../test/support/testSession';
@@ -114,25 +114,29 @@ describe('the scan queue', () => {
 
   it('handles any mutation of a barcode without an error', async () => {
     const { controller, onError, onOutcome } = await createTestScanController([{ barcode: EAN_13 }]);
-    const codes = constantFrom(
+    const codes = fc.constantFrom(
       EAN_13,
       '04252614',
       `]d2010${EAN_13}1728013110LOT7\u001d21AB12`,
       `(01)0${EAN_13}(3103)001250(21)AB12`,
       `https://id.example.com/01/0${EAN_13}/21/AB%2F12?17=280131`,
     );
-    const insertions = oneof(
-      constantFrom(...'0129%()/\'"\\\u0000\u001d\ud800'),
-      string({ unit: 'binary', maxLength: 3 }),
+    const insertions = fc.oneof(
+      fc.constantFrom(...'0129%()/\'"\\\u0000\u001d\ud800'),
+      fc.string({ unit: 'binary', maxLength: 3 }),
     );
 
-    await assert(
-      asyncProperty(codes, array(tuple(nat(60), nat(4), insertions), { maxLength: 3 }), async (code, edits) => {
-        const characters = [...code];
-        for (const [index, deleteCount, insertion] of edits) characters.splice(index, deleteCount, insertion);
-        await controller.submitCode(characters.join(''));
-        expect(onError).not.toHaveBeenCalled();
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        codes,
+        fc.array(fc.tuple(fc.nat(60), fc.nat(4), insertions), { maxLength: 3 }),
+        async (code, edits) => {
+          const characters = [...code];
+          for (const [index, deleteCount, insertion] of edits) characters.splice(index, deleteCount, insertion);
+          await controller.submitCode(characters.join(''));
+          expect(onError).not.toHaveBeenCalled();
+        },
+      ),
       { numRuns: 500 },
     );
     expect(new Set(onOutcome.mock.calls.flat())).toEqual(new Set(['success', 'duplicate', 'failure']));

@@ -1,4 +1,4 @@
-import { array, assert, asyncProperty, constantFrom } from 'fast-check';
+import fc from 'fast-check';
 
 import { addTestSession, createTestContext, createTestSession } from '../../../test/support/testSession';
 import { getSession } from '../../database/sessions';
@@ -61,8 +61,8 @@ describe('blind mode', () => {
   it('never hides expectedQty again after any sequence of changes has revealed it', async () => {
     const context = await createTestContext();
 
-    await assert(
-      asyncProperty(array(constantFrom(...Object.values(SESSION_CHANGES))), async (changes) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.constantFrom(...Object.values(SESSION_CHANGES))), async (changes) => {
         const { session } = await addTestSession(context, [{}], { countMode: 'blind' });
         let wasRevealed = false;
         for (const applyChange of changes) {
