@@ -71,7 +71,7 @@ describe('connectToOdoo', () => {
     expect(containsApiKey(server.odoo.requests)).toBe(false);
   });
 
-  it('gives up on a server that is slower than the timeout', async () => {
+  it('reports server_timeout when no response arrives', async () => {
     const { odoo, credentials } = await startOdooServer();
     odoo.interceptRequest = () => new Promise(() => undefined);
 

@@ -59,7 +59,7 @@ describe('the ERP connection', () => {
     expect(otherServer.odoo.requests).toEqual([]);
   });
 
-  it('leaves no key behind when it is removed', async () => {
+  it('deletes its key when it is removed', async () => {
     const { context } = await createErpSession();
 
     await removeConnection(context);

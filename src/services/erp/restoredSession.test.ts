@@ -16,13 +16,16 @@ async function syncFromAnotherPhone(erp: ErpTestSession, request: SyncRequest) {
 }
 
 describe('the CSV backup of an ERP session', () => {
-  it('names the server but not the key', async () => {
+  it('contains the server URL', async () => {
     const { context, credentials, sessionId } = await createErpSession();
 
-    const csv = await buildCsv(context, sessionId, 'all');
+    expect(await buildCsv(context, sessionId, 'all')).toContain(credentials.url);
+  });
 
-    expect(csv).toContain(credentials.url);
-    expect(csv).not.toContain(credentials.apiKey);
+  it('omits the API key', async () => {
+    const { context, credentials, sessionId } = await createErpSession();
+
+    expect(await buildCsv(context, sessionId, 'all')).not.toContain(credentials.apiKey);
   });
 
   it('lets another phone recover an apply whose response was lost', async () => {

@@ -4,13 +4,21 @@ import { createLoopbackClient, TRANSPORT_VERSIONS } from '../../../test/support/
 import { getSession } from '../../database/sessions';
 
 describe.each(TRANSPORT_VERSIONS)('syncSession on Odoo %i', (majorVersion) => {
-  it("fails a refused item with the server's message and continues", async () => {
+  it('continues after a refused item', async () => {
     const erp = await createErpSession({ majorVersion, counts: [7, 8, 9] });
     erp.odoo.switches.refusedProductIds = [2];
 
     await erp.uploadCounts('apply');
 
     expect(await erp.listSyncStates()).toEqual(['applied', 'failed', 'applied']);
+  });
+
+  it("stores the server's message for a refused item", async () => {
+    const erp = await createErpSession({ majorVersion, counts: [7, 8, 9] });
+    erp.odoo.switches.refusedProductIds = [2];
+
+    await erp.uploadCounts('apply');
+
     expect((await erp.getItem(2)).syncError).toBe(REFUSAL_MESSAGE);
   });
 

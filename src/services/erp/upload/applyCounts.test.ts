@@ -12,20 +12,27 @@ describe('applying counts', () => {
     expect(await erp.listSyncStates()).toEqual(['applied', 'applied', 'applied']);
   });
 
-  it("sends one row per request, in inventory mode and for the location's company", async () => {
+  it('sends one row per request', async () => {
     const erp = await createErpSession({ counts: [7, 8] });
 
     await erp.uploadCounts('apply');
 
-    const context = {
-      inventory_mode: true,
-      allowed_company_ids: [1],
-      inventory_name: expect.stringMatching(/^Count \S{36}$/),
-    };
     expect(erp.listWriteCalls()).toMatchObject([
-      { context, vals_list: [{ product_id: 1, inventory_quantity_auto_apply: 7 }] },
-      { context, vals_list: [{ product_id: 2, inventory_quantity_auto_apply: 8 }] },
+      { vals_list: [{ product_id: 1, inventory_quantity_auto_apply: 7 }] },
+      { vals_list: [{ product_id: 2, inventory_quantity_auto_apply: 8 }] },
     ]);
+  });
+
+  it.each([
+    ['in inventory mode', { inventory_mode: true }],
+    ["for the location's company", { allowed_company_ids: [1] }],
+    ['under an idempotency key', { inventory_name: expect.stringMatching(/^Count \S{36}$/) }],
+  ])('sends each write %s', async (_description, context) => {
+    const erp = await createErpSession({ counts: [7, 8] });
+
+    await erp.uploadCounts('apply');
+
+    expect(erp.listWriteCalls()).toMatchObject([{ context }, { context }]);
   });
 
   it('sends a draft first for a product without a quant', async () => {
@@ -62,15 +69,18 @@ describe('applying counts', () => {
     expect(await erp.listSyncStates()).toEqual(['applied']);
   });
 
-  it.each(SUPPORTED_VERSIONS)('leaves no earlier draft behind a matching count on Odoo %i', async (majorVersion) => {
-    const erp = await createErpSession({ majorVersion, counts: [7] });
-    await erp.uploadCounts('draft');
-    await erp.saveCount(1, 10);
+  it.each(SUPPORTED_VERSIONS)(
+    'clears an earlier draft when the count matches the stock on Odoo %i',
+    async (majorVersion) => {
+      const erp = await createErpSession({ majorVersion, counts: [7] });
+      await erp.uploadCounts('draft');
+      await erp.saveCount(1, 10);
 
-    await erp.uploadCounts('apply');
+      await erp.uploadCounts('apply');
 
-    expect(erp.getDraft(1)).toBeNull();
-  });
+      expect(erp.getDraft(1)).toBeNull();
+    },
+  );
 
   it('applies an edit of an applied count without a conflict', async () => {
     const erp = await createErpSession({ counts: [7] });

@@ -15,12 +15,12 @@ const CASES = [
 ].map((testCase, index) => ({ ...testCase, productId: index + 1, adjustment: testCase.counted - testCase.onHand }));
 
 /** Drops request `requestIndex` of an upload. Resolves to false if the upload ends before that request. */
-async function interruptUpload(erp: ErpTestSession, mode: SyncMode, requestIndex: number, commits: boolean) {
+async function interruptUpload(erp: ErpTestSession, mode: SyncMode, requestIndex: number, isCommitted: boolean) {
   const { interceptRequest } = erp.odoo;
   let requestCount = 0;
   erp.odoo.interceptRequest = (_request, commitRequest) => {
     if (requestCount++ !== requestIndex) return commitRequest();
-    if (commits) commitRequest();
+    if (isCommitted) commitRequest();
     return null;
   };
   await erp.uploadCounts(mode).catch((error: unknown) => expect(error).toMatchObject({ code: 'server_unreachable' }));
@@ -28,10 +28,10 @@ async function interruptUpload(erp: ErpTestSession, mode: SyncMode, requestIndex
   return requestCount > requestIndex;
 }
 
-/** Calls `checkResult` once for each request of an upload, with the units of each product shipped between attempts. */
+/** Calls `assertResult` once for each request of an upload, with the units of each product shipped between attempts. */
 async function interruptEachRequest(
-  { majorVersion, commits, mode }: { majorVersion: number; commits: boolean; mode: SyncMode },
-  checkResult: (erp: ErpTestSession, getShippedUnits: (productId: number) => number) => Promise<void>,
+  { majorVersion, isCommitted, mode }: { majorVersion: number; isCommitted: boolean; mode: SyncMode },
+  assertResult: (erp: ErpTestSession, getShippedUnits: (productId: number) => number) => Promise<void>,
 ) {
   const random = createSeededRandom(SEED);
   for (let requestIndex = 0; ; requestIndex++) {
@@ -48,19 +48,19 @@ async function interruptEachRequest(
       }
     }
 
-    if (!(await interruptUpload(erp, mode, requestIndex, commits))) return requestIndex;
+    if (!(await interruptUpload(erp, mode, requestIndex, isCommitted))) return requestIndex;
     shipDeliveries();
     await interruptUpload(erp, mode, random.getInteger(5, 18), random.pickElement([true, false]));
     shipDeliveries();
     await erp.runSync();
 
-    await checkResult(erp, (productId) => shippedUnits.get(productId) ?? 0);
+    await assertResult(erp, (productId) => shippedUnits.get(productId) ?? 0);
     await runCleanups();
   }
 }
 
-/** Every delivery follows the count, so the answer is to keep the difference. Each round of deliveries can ask once. */
-async function answerConflicts(erp: ErpTestSession, productId: number) {
+/** Every delivery follows the count, so the difference is kept. Each round of deliveries can cause one conflict. */
+async function resolveConflicts(erp: ErpTestSession, productId: number) {
   for (let reviewCount = 0; reviewCount < 2; reviewCount++) {
     const { syncFailureReason } = await erp.getItem(productId);
     if (syncFailureReason === 'stock_moved') await erp.resolveConflict(productId, 'keep_difference');
@@ -68,12 +68,12 @@ async function answerConflicts(erp: ErpTestSession, productId: number) {
 }
 
 describe.each(
-  TRANSPORT_VERSIONS.flatMap((majorVersion) => [false, true].map((commits) => ({ majorVersion, commits }))),
-)('an upload to Odoo $majorVersion that is interrupted at each request (server commits: $commits)', (options) => {
+  TRANSPORT_VERSIONS.flatMap((majorVersion) => [false, true].map((isCommitted) => ({ majorVersion, isCommitted }))),
+)('an upload to Odoo $majorVersion that is interrupted at each request (isCommitted=$isCommitted)', (options) => {
   it('applies each adjustment once and overwrites no delivery', async () => {
     const requestCount = await interruptEachRequest({ ...options, mode: 'apply' }, async (erp, getShippedUnits) => {
       for (const { productId, counted, adjustment } of CASES) {
-        await answerConflicts(erp, productId);
+        await resolveConflicts(erp, productId);
 
         const moves = erp.odoo.state.moves.filter((move) => move.productId === productId && move.quantityChange !== 0);
         expect(moves.map(({ quantityChange }) => quantityChange)).toEqual(adjustment === 0 ? [] : [adjustment]);
