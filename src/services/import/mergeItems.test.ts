@@ -13,10 +13,16 @@ async function mergeFile(items: Partial<ItemSeed>[], content: string, sessionFie
 }
 
 describe('mergeItems', () => {
-  it('updates expectedQty and name, and keeps countedQty', async () => {
+  it('updates expectedQty and name', async () => {
     const { items } = await mergeFile([{ sku: 'A', countedQty: toQuantity(38) }], 'sku,name,qty\nA,Box,60');
 
-    expect(items).toMatchObject([{ name: 'Box', expectedQty: toQuantity(60), countedQty: toQuantity(38) }]);
+    expect(items).toMatchObject([{ name: 'Box', expectedQty: toQuantity(60) }]);
+  });
+
+  it('keeps countedQty', async () => {
+    const { items } = await mergeFile([{ sku: 'A', countedQty: toQuantity(38) }], 'sku,name,qty\nA,Box,60');
+
+    expect(items).toMatchObject([{ countedQty: toQuantity(38) }]);
   });
 
   it('recomputes the severity of a counted item', async () => {

@@ -42,12 +42,21 @@ describe('refreshSession', () => {
     expect(await erp.listItems()).toMatchObject([{ name: 'Renamed', sku: 'NEW-1', countedQty: toQuantity(9) }]);
   });
 
-  it('appends a new product and keeps a deleted one', async () => {
+  it('appends a new product', async () => {
     const erp = await createErpSession({ counts: [9] });
-    erp.odoo.state.products = [{ id: 2, name: 'New product' }];
+    erp.odoo.state.products.push({ id: 2, name: 'New product' });
 
     expect(await erp.importAgain()).toEqual({ addedCount: 1, updatedCount: 0 });
     expect(await erp.listItems()).toMatchObject([{ name: 'Product 1' }, { name: 'New product' }]);
+  });
+
+  it('keeps the item of a deleted product', async () => {
+    const erp = await createErpSession({ counts: [9] });
+    erp.odoo.state.products = [{ id: 2, name: 'New product' }];
+
+    await erp.importAgain();
+
+    expect(await erp.getItem(1)).toMatchObject({ name: 'Product 1', countedQty: toQuantity(9) });
   });
 
   it('updates an item that has sold out when only stocked products are imported', async () => {
