@@ -80,14 +80,18 @@ describe('page one', () => {
 });
 
 describe('the tables', () => {
-  it('are the variance detail and then the full list for the All filter', async () => {
-    const { tableTexts } = await printReport(REPORT_ITEMS);
-    const [varianceHeader, varianceRows = '', listHeader, listRows = ''] = tableTexts;
+  it('start with the variances in severity order for the All filter', async () => {
+    const [header, rows = ''] = (await printReport(REPORT_ITEMS)).tableTexts;
 
-    expect(varianceHeader).toContain('Variance detail (6)');
-    expect(listSkus(varianceRows)).toEqual(['SKU-4', 'SKU-7', 'SKU-2', 'SKU-8', 'SKU-5', 'SKU-3']);
-    expect(listHeader).toContain('Full item list (10)');
-    expect(listSkus(listRows)).toEqual(REPORT_ITEMS.map(({ sku }) => sku));
+    expect(header).toContain('Variance detail (6)');
+    expect(listSkus(rows)).toEqual(['SKU-4', 'SKU-7', 'SKU-2', 'SKU-8', 'SKU-5', 'SKU-3']);
+  });
+
+  it('continue with every item in file order for the All filter', async () => {
+    const [header, rows = ''] = (await printReport(REPORT_ITEMS)).tableTexts.slice(2);
+
+    expect(header).toContain('Full item list (10)');
+    expect(listSkus(rows)).toEqual(REPORT_ITEMS.map(({ sku }) => sku));
   });
 
   it("show an item's figures and value", async () => {
