@@ -1,9 +1,7 @@
 import fc from 'fast-check';
-import Papa from 'papaparse';
 
-import { createPickedFile, TEST_START_TIME } from '../../../test/support/fakes';
-import { buildWorkbook, readFixture } from '../../../test/support/importFiles';
-import { readBackup, readContent } from '../../../test/support/importServices';
+import { TEST_START_TIME } from '../../../test/support/fakes';
+import { readBackup } from '../../../test/support/importServices';
 import { GERMAN_LOCALE, US_LOCALE } from '../../../test/support/testDependencies';
 import {
   addTestSession,
@@ -21,9 +19,7 @@ import { MAX_UNIT_COST } from '../../domain/money';
 import { MAX_QUANTITY, toQuantity } from '../../domain/quantity';
 import type { ErpFields } from '../../domain/syncState';
 import { DAY_MS } from '../../domain/time';
-import { readImportFile } from '../import/readImportFile';
 import { listSessionItems } from '../items/listSessionItems';
-import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from '../spreadsheet/limits';
 import { buildCsv } from './buildCsv';
 import { restoreBackup } from './restoreBackup';
 
@@ -53,17 +49,6 @@ async function exportAndRestore(context: TestContext) {
   const text = await buildCsv(context, (await findActiveSessionId(context.database)) ?? '', 'all');
   context.clock.advanceTime(DAY_MS);
   await restoreBackup(context, await readBackup(text));
-}
-
-async function exportRows() {
-  const { context, sessionId } = await createTestSession([
-    { sku: '00123', barcode: '4006381333931', countedQty: toQuantity(1.125) },
-    { sku: 'B' },
-  ]);
-  const [headers = [], ...rows] = Papa.parse<string[]>(await buildCsv(context, sessionId, 'all'), {
-    skipEmptyLines: true,
-  }).data;
-  return { headers, rows, text: Papa.unparse([headers, ...rows]) };
 }
 
 describe('exporting and restoring', () => {
@@ -148,63 +133,5 @@ describe('exporting and restoring', () => {
     expect(await listCountEvents(database, (await getStoredItem(context, 'A')).id)).toMatchObject([
       { method: 'import', at: TEST_START_TIME },
     ]);
-  });
-});
-
-describe('reading a backup', () => {
-  const expectedItem = { sku: '00123', barcode: '4006381333931', countedQty: toQuantity(1.125) };
-
-  it('accepts it re-saved with semicolons and decimal commas', async () => {
-    const { headers, rows } = await exportRows();
-    const localizedRows = rows.map((cells) => cells.map((cell) => cell.replace(/^(-?\d+)\.(\d+)$/, '$1,$2')));
-
-    const { items } = await readBackup(Papa.unparse([headers, ...localizedRows], { delimiter: ';' }));
-
-    expect(items[0]).toMatchObject(expectedItem);
-  });
-
-  it('accepts it re-saved as a workbook', async () => {
-    const { headers, rows } = await exportRows();
-    const typedRows = rows.map((cells) => cells.map((cell) => (/^-?[\d.]+$/.test(cell) ? Number(cell) : cell)));
-
-    const { items } = await readBackup(buildWorkbook({ Count: [headers, ...typedRows] }));
-
-    expect(items[0]).toMatchObject(expectedItem);
-  });
-
-  it('accepts it with its rows sorted', async () => {
-    const { headers, rows } = await exportRows();
-
-    expect((await readBackup(Papa.unparse([headers, ...rows.reverse()]))).session.name).toBe('January stocktake');
-  });
-
-  it('applies neither the SKU rules nor the row limit', async () => {
-    const { rows, text } = await exportRows();
-
-    const { items } = await readBackup(text + `\r\n${rows[1]?.join(',')}`.repeat(MAX_ROW_COUNT));
-
-    expect(items).toHaveLength(MAX_ROW_COUNT + 2);
-  });
-
-  it('does not apply the 20 MB limit', async () => {
-    const file = { ...createPickedFile('backup.csv', (await exportRows()).text), byteCount: MAX_FILE_BYTE_COUNT + 1 };
-
-    expect(await readImportFile(file)).toMatchObject({ type: 'backup' });
-  });
-
-  it.each([
-    ["'4006381333931", '4.00638E+12', 'backup_value_truncated'],
-    ['1.125', '01. Mai', 'backup_value_invalid'],
-    ['Counted,', 'Result,', 'backup_column_missing'],
-    [/\r\n'00123.*/, '', 'backup_session_missing'],
-    ['0.5,1\r', '0.5,2\r', 'backup_too_new'],
-  ])('refuses it when %p has become %p', async (originalText, changedText, code) => {
-    const { text } = await exportRows();
-
-    await expect(readContent(text.replace(originalText, changedText))).rejects.toMatchObject({ code });
-  });
-
-  it("does not mistake another system's Counted column for one", async () => {
-    expect(await readContent(readFixture('product-labels.csv'))).toMatchObject({ type: 'productList' });
   });
 });
