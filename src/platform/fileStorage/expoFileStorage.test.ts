@@ -57,7 +57,7 @@ describe('expoFileStorage', () => {
     await expect(expoFileStorage.writeFile('a.csv', 'a')).rejects.toMatchObject({ code: 'storage_full' });
   });
 
-  it('passes on a write error that has another cause', async () => {
+  it('rethrows a write error that has another cause', async () => {
     failNextWrite(1e10);
 
     await expect(expoFileStorage.writeFile('a.csv', 'a')).rejects.toBe(WRITE_ERROR);

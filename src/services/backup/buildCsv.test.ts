@@ -51,7 +51,7 @@ describe('buildCsv', () => {
     expect(line).toContain('A;Box;;;50;37,5;-12,5;25;Critical;');
   });
 
-  it('leaves out the variance of a blind count', async () => {
+  it('omits the variance of a blind count', async () => {
     const [, line] = await exportLines([CRITICAL_ITEM], { session: { countMode: 'blind' } });
 
     expect(line).toContain('A,Box,,,50,37.5,,,Counted,');

@@ -25,7 +25,7 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-function openPhone(sessionId: string) {
+function createSessionDriver(sessionId: string) {
   const listItems = () => listSessionItems(context.database, sessionId);
   return {
     listItems,
@@ -52,7 +52,7 @@ function openPhone(sessionId: string) {
 
 async function createPhoneWithItems(items: Partial<ItemSeed>[], sessionFields?: TestSessionFields) {
   context.clock.advanceTime(1000);
-  return openPhone((await addTestSession(context, items, sessionFields)).session.id);
+  return createSessionDriver((await addTestSession(context, items, sessionFields)).session.id);
 }
 
 function createPhone(counts: (number | null)[]) {
@@ -61,7 +61,7 @@ function createPhone(counts: (number | null)[]) {
 
 async function restorePhone(backup: Backup) {
   await restoreBackup(context, backup);
-  return openPhone((await findActiveSessionId(context.database)) ?? '');
+  return createSessionDriver((await findActiveSessionId(context.database)) ?? '');
 }
 
 /** The receiver counted 4 and has added the sender's 6. */

@@ -26,9 +26,9 @@ const stepsArbitrary = fc.array(
   { maxLength: 25, size: 'max' },
 );
 
-/** Runs random sequences of saves, additions, resets and undos, and passes the stored items of each to `checkItems`. */
-async function checkRandomSequences(
-  checkItems: (context: TestContext, sessionId: string, items: Item[]) => Promise<void>,
+/** Runs random sequences of saves, additions, resets and undos, and passes the stored items of each to `assertInvariant`. */
+async function assertAfterRandomSequences(
+  assertInvariant: (context: TestContext, sessionId: string, items: Item[]) => Promise<void>,
 ) {
   const context = await createTestContext();
   await fc.assert(
@@ -47,7 +47,11 @@ async function checkRandomSequences(
         else if (savedCount) await saveCount(savedCount.item.id, { type, savedCount });
       }
 
-      await checkItems(context, session.id, await Promise.all(items.map(({ id }) => getItem(context.database, id))));
+      await assertInvariant(
+        context,
+        session.id,
+        await Promise.all(items.map(({ id }) => getItem(context.database, id))),
+      );
     }),
     { numRuns: 40 },
   );
@@ -55,7 +59,7 @@ async function checkRandomSequences(
 
 describe('after any sequence of saves, additions, resets and undos', () => {
   it("countedQty equals the last event's newQty", async () => {
-    await checkRandomSequences(async ({ database }, _sessionId, items) => {
+    await assertAfterRandomSequences(async ({ database }, _sessionId, items) => {
       for (const item of items) {
         const [lastEvent] = await listCountEvents(database, item.id);
         expect(item.countedQty).toBe(lastEvent?.newQty ?? null);
@@ -64,7 +68,7 @@ describe('after any sequence of saves, additions, resets and undos', () => {
   });
 
   it('the six cards equal a recount of the items', async () => {
-    await checkRandomSequences(async ({ database }, sessionId, items) => {
+    await assertAfterRandomSequences(async ({ database }, sessionId, items) => {
       const totals = await getSessionTotals(database, sessionId);
       for (const filter of CARD_FILTERS) {
         expect(getItemCount(totals, filter)).toBe(items.filter((item) => matchesFilter(item, filter)).length);

@@ -7,9 +7,18 @@ import { findNextItem } from './findNextItem';
 const COUNTED = { countedQty: ONE_UNIT };
 const MARKED = { recountRequestedAt: 1 };
 
-async function findNextSku(items: Partial<ItemSeed>[], currentSku: string, view: Partial<ItemListQuery> = {}) {
+async function findNextSku(
+  items: Partial<ItemSeed>[],
+  currentSku: string,
+  queryOverrides: Partial<ItemListQuery> = {},
+) {
   const testSession = await createTestSession(items);
-  const listQuery: ItemListQuery = { sessionId: testSession.sessionId, filter: 'all', order: 'file', ...view };
+  const listQuery: ItemListQuery = {
+    sessionId: testSession.sessionId,
+    filter: 'all',
+    order: 'file',
+    ...queryOverrides,
+  };
   const nextItem = await findNextItem(testSession.database, listQuery, await getStoredItem(testSession, currentSku));
   return nextItem?.sku ?? null;
 }

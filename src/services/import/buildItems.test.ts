@@ -35,7 +35,7 @@ describe('the row rules', () => {
     expect(listExpectedUnits(await previewContent(`sku,qty,location\n${rows}`))).toEqual(expected);
   });
 
-  it('leave out totals, subtotals and repeated headers', async () => {
+  it('omit totals, subtotals and repeated headers', async () => {
     const { items } = await previewFixture('paged-report.csv', { fixCodes: ['missing_sku'] });
 
     expect(items.map(({ sku }) => sku)).toEqual(['OL-1002', 'TOTAL-5W30', 'CH-0931']);

@@ -7,7 +7,7 @@ import { AppError } from '../../domain/errors';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from '../spreadsheet/limits';
 import { readImportFile } from './readImportFile';
 
-function buildList(rowCount: number) {
+function buildCsvText(rowCount: number) {
   return `sku,qty\n${Array.from({ length: rowCount }, (_value, index) => `S${index},1`).join('\n')}`;
 }
 
@@ -20,11 +20,11 @@ describe('readImportFile', () => {
   });
 
   it('accepts exactly 50,000 rows', async () => {
-    expect((await previewContent(buildList(MAX_ROW_COUNT))).items).toHaveLength(MAX_ROW_COUNT);
+    expect((await previewContent(buildCsvText(MAX_ROW_COUNT))).items).toHaveLength(MAX_ROW_COUNT);
   });
 
   it('refuses one more row', async () => {
-    await expect(readContent(buildList(MAX_ROW_COUNT + 1))).rejects.toMatchObject({ code: 'file_too_many_rows' });
+    await expect(readContent(buildCsvText(MAX_ROW_COUNT + 1))).rejects.toMatchObject({ code: 'file_too_many_rows' });
   });
 
   it.each(['', '\n\n', 'sku,name,qty\n'])('refuses %p as empty', async (content) => {

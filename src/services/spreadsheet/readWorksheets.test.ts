@@ -9,7 +9,7 @@ function readCells(content: string | Uint8Array) {
   return readWorksheets(new Uint8Array(Buffer.from(content)))[0]?.rows.map(({ cells }) => cells);
 }
 
-function getRefusalCode(content: string | Uint8Array) {
+function getReadErrorCode(content: string | Uint8Array) {
   try {
     readCells(content);
     return null;
@@ -112,6 +112,6 @@ describe('readWorksheets', () => {
     ['a quote that is never closed', 'sku,name,qty\nA,"12 inch,1\nB,Bowl,2\n', 'file_unclosed_quote'],
     ['a value below the last parsed row', `sku,qty${'\n'.repeat(200_000)}A,1`, 'file_too_many_rows'],
   ])('refuses %s', (_description, content, expectedCode) => {
-    expect(getRefusalCode(content)).toBe(expectedCode);
+    expect(getReadErrorCode(content)).toBe(expectedCode);
   });
 });

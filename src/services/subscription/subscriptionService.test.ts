@@ -62,7 +62,7 @@ describe('a purchase', () => {
     await expect(purchase).resolves.toBeUndefined();
   });
 
-  it('is honoured when it succeeds after the timeout', async () => {
+  it('grants premium when it succeeds after the timeout', async () => {
     const { service, billing, database } = await createService('none');
     billing.switches.response = 'slow';
 
@@ -71,7 +71,7 @@ describe('a purchase', () => {
     expect(await findEntitlement(database)).toMatchObject({ premium: true });
   });
 
-  it('is refused when the store answers premium=false', async () => {
+  it('is refused when the store returns premium=false', async () => {
     const { service, billing } = await createService('none');
     billing.purchase = async () => FREE_STATUS;
 
