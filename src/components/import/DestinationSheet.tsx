@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { DestinationType, ImportDestination } from '../../hooks/import/useImportDestination';
 import type { ImportFile } from '../../services/import/readImportFile';
+import { CountModeSwitch } from '../sessions/CountModeSwitch';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { OptionRow } from '../ui/OptionRow';
 import { Sheet } from '../ui/Sheet';
-import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
 
 interface DestinationSheetProps {
@@ -61,15 +61,7 @@ export function DestinationSheet({ file, destination, onClose }: DestinationShee
         />
       )}
       {destination.type === 'new' && file.type === 'productList' && (
-        <ListGroup>
-          <SwitchRow
-            icon="eye-off"
-            title={t('sessions.enableBlindMode.label')}
-            subtitle={t('sessions.enableBlindMode.description')}
-            isOn={destination.countMode === 'blind'}
-            onChange={(isOn) => destination.setCountMode(isOn ? 'blind' : 'standard')}
-          />
-        </ListGroup>
+        <CountModeSwitch countMode={destination.countMode} onChange={destination.setCountMode} />
       )}
     </Sheet>
   );

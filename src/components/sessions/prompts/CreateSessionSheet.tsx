@@ -8,8 +8,7 @@ import { useAppContext } from '../../../hooks/useAppContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createFollowUpSession } from '../../../services/sessions/createFollowUpSession';
 import { createEmptySession } from '../../../services/sessions/createSession';
-import { ListGroup } from '../../ui/ListGroup';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { CountModeSwitch } from '../CountModeSwitch';
 import { BatchProgressDialog } from './BatchProgressDialog';
 import { SessionNameSheet } from './SessionNameSheet';
 
@@ -48,15 +47,7 @@ export function CreateSessionSheet({ sourceSession, onClose }: CreateSessionShee
       onSubmit={mutation.mutate}
       onClose={onClose}
     >
-      <ListGroup>
-        <SwitchRow
-          icon="eye-off"
-          title={t('sessions.enableBlindMode.label')}
-          subtitle={t('sessions.enableBlindMode.description')}
-          isOn={countMode === 'blind'}
-          onChange={(isOn) => setCountMode(isOn ? 'blind' : 'standard')}
-        />
-      </ListGroup>
+      <CountModeSwitch countMode={countMode} onChange={setCountMode} />
       <BatchProgressDialog title={t('sessions.countAgain.progress')} mutation={mutation} />
     </SessionNameSheet>
   );
