@@ -5,18 +5,15 @@ import { Keyboard } from 'react-native';
 import { getServerHost, type ErpConnection } from '../../domain/erpConnection';
 import { searchLocations, type LocationNode } from '../../domain/erpLocations';
 import { useImportSession } from '../../hooks/erp/useErpImport';
-import { useLocationSelection, type LocationSelection } from '../../hooks/erp/useLocationSelection';
+import { useLocationSelection } from '../../hooks/erp/useLocationSelection';
 import { Button } from '../ui/Button';
-import { ListGroup } from '../ui/ListGroup';
 import { ScreenFooter } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
-import { SectionHeader } from '../ui/SectionHeader';
-import { StateCard } from '../ui/StateCard';
-import { SwitchRow } from '../ui/SwitchRow';
 import { VirtualizedListGroup } from '../ui/VirtualizedListGroup';
 import { ConnectionCard } from './ConnectionCard';
 import { ImportDialogs } from './ImportDialogs';
 import { LocationRow } from './LocationRow';
+import { SelectionControls } from './SelectionControls';
 
 interface LocationPickerProps {
   connection: ErpConnection;
@@ -71,44 +68,6 @@ export function LocationPicker({ connection, locations }: LocationPickerProps): 
         />
       </ScreenFooter>
       <ImportDialogs mutation={sessionImport} />
-    </>
-  );
-}
-
-interface SelectionControlsProps {
-  locations: readonly LocationNode[];
-  listedLocations: readonly LocationNode[];
-  selection: LocationSelection;
-}
-
-function SelectionControls({ locations, listedLocations, selection }: SelectionControlsProps): ReactElement {
-  const { t } = useTranslation();
-  if (listedLocations.length === 0) {
-    return <StateCard icon="search" title={t('erp.import.noMatchTitle')} message={t('erp.import.noMatchMessage')} />;
-  }
-  const listedIds = listedLocations.map(({ id }) => id);
-  const areAllSelected = listedIds.every((id) => selection.selectedIds.has(id));
-  return (
-    <>
-      {listedLocations.some(({ descendantCount }) => descendantCount > 0) && (
-        <ListGroup>
-          <SwitchRow
-            title={t('erp.import.includeChildren')}
-            isOn={selection.includesDescendants}
-            onChange={selection.setIncludesDescendants}
-          />
-        </ListGroup>
-      )}
-      <SectionHeader
-        title={t('erp.import.selectedCount', {
-          selectedCount: selection.selectedIds.size,
-          locationCount: locations.length,
-        })}
-        action={{
-          label: areAllSelected ? t('erp.import.clear') : t('erp.import.selectAll'),
-          onPress: () => selection.setSelected(listedIds, !areAllSelected),
-        }}
-      />
     </>
   );
 }
