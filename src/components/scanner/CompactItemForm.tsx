@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { MAX_QUANTITY, ONE_UNIT, type Quantity } from '../../domain/quantity';
-import { useAppContext } from '../../hooks/useAppContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScanController } from '../../services/scanning/scanController';
 import type { ScannedItem } from '../../services/scanning/scannerState';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
+import { CompactCountButtons } from './CompactCountButtons';
 import { CompactQuantityBanner } from './CompactQuantityBanner';
 
 const STATUS_TILES = {
@@ -43,10 +42,10 @@ function useChangeText({ status, undoStack }: ScannedItem): string {
 /** Item Detail in its compact form. Every button saves at once. */
 export function CompactItemForm({ scannedItem, controller, isExpectedHidden }: CompactItemFormProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useAppContext();
   const { formatQuantity } = useFormatters();
   const changeText = useChangeText(scannedItem);
   const { item, status, undoStack } = scannedItem;
+  const lastCount = undoStack.at(-1);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(
@@ -58,18 +57,11 @@ export function CompactItemForm({ scannedItem, controller, isExpectedHidden }: C
     );
   }, [changeText, formatQuantity, item, t]);
 
-  function adjustCount(quantity: Quantity): void {
-    haptics.playHaptic('selection');
-    void controller.adjustCount(item.id, quantity);
-  }
-
-  const countedQty = item.countedQty ?? 0;
-  const lastCount = undoStack.at(-1);
   return (
     <View style={styles.form}>
       <View style={styles.header}>
         <IconTile {...STATUS_TILES[status]} />
-        <View style={styles.wide}>
+        <View style={styles.texts}>
           <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
             {item.name}
           </AppText>
@@ -91,31 +83,7 @@ export function CompactItemForm({ scannedItem, controller, isExpectedHidden }: C
         )}
       </View>
       <CompactQuantityBanner item={item} isExpectedHidden={isExpectedHidden} />
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={t('scanner.item.decrement')}
-          accessibilityLabel={t('scanner.item.decrementLabel')}
-          disabled={countedQty < ONE_UNIT}
-          onPress={() => adjustCount(-ONE_UNIT)}
-          style={styles.step}
-        />
-        <Button
-          variant="secondary"
-          icon="edit-3"
-          label={t('scanner.item.edit')}
-          onPress={() => void controller.editCount(item.id)}
-          style={styles.wide}
-        />
-        <Button
-          variant="secondary"
-          label={t('scanner.item.increment')}
-          accessibilityLabel={t('scanner.item.incrementLabel')}
-          disabled={countedQty > MAX_QUANTITY - ONE_UNIT}
-          onPress={() => adjustCount(ONE_UNIT)}
-          style={styles.step}
-        />
-      </View>
+      <CompactCountButtons item={item} controller={controller} />
     </View>
   );
 }
@@ -123,7 +91,5 @@ export function CompactItemForm({ scannedItem, controller, isExpectedHidden }: C
 const styles = StyleSheet.create({
   form: { gap: SPACING.md },
   header: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  step: { minWidth: '22%' },
-  wide: { flex: 1 },
+  texts: { flex: 1 },
 });

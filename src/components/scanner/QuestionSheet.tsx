@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../domain/itemText';
 import { listDistinctProducts, type ScanLocation, type ScanMatch } from '../../domain/scan';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { OpenQuestion } from '../../services/scanning/scannerState';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
@@ -12,6 +10,7 @@ import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
+import { MatchRow } from './MatchRow';
 
 interface QuestionSheetProps {
   question: OpenQuestion;
@@ -85,30 +84,5 @@ export function QuestionSheet({ question, queuedScanCount, onSelectLocation }: Q
         ))}
       </ListGroup>
     </Sheet>
-  );
-}
-
-interface MatchRowProps {
-  match: ScanMatch;
-  /** The rows of one product differ only by location, so the location is the title. */
-  isOneProduct: boolean;
-  onPress: () => void;
-}
-
-function MatchRow({ match: { item }, isOneProduct, onPress }: MatchRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const countText =
-    item.countedQty === null
-      ? t('common.itemStatus.pending')
-      : t('scanner.question.counted', { quantity: formatQuantity(item.countedQty) });
-  return (
-    <ListRow
-      icon={isOneProduct ? 'map-pin' : 'package'}
-      tone="neutral"
-      title={isOneProduct ? (item.locationName ?? t('common.noLocation')) : item.name}
-      subtitle={joinDetails([item.sku, !isOneProduct && item.locationName, countText])}
-      onPress={onPress}
-    />
   );
 }
