@@ -23,7 +23,8 @@ import { ItemActions } from './ItemActions';
 import { ItemHeading } from './ItemHeading';
 import { Keypad } from './Keypad';
 import { QuickActions } from './QuickActions';
-import { SaveButtons, SaveChoiceButtons } from './SaveButtons';
+import { SaveButtons } from './SaveButtons';
+import { SaveChoiceButtons } from './SaveChoiceButtons';
 import { UndoBar } from './UndoBar';
 
 interface ItemCounterProps {

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { SaveChoice } from '../../domain/countEntry';
-import { isQuantityInRange } from '../../domain/quantity';
 import type { SaveDestination } from '../../hooks/counting/useItemSave';
-import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../ui/Button';
 
 interface SaveButtonsProps {
@@ -34,33 +31,6 @@ export function SaveButtons({ hasChanges, hasList, onSave, onSkip }: SaveButtons
         disabled={!hasChanges}
         onPress={() => onSave('next')}
         style={styles.wideButton}
-      />
-    </View>
-  );
-}
-
-interface SaveChoiceButtonsProps {
-  choice: SaveChoice;
-  onSelect: (operationType: 'add' | 'replace') => void;
-}
-
-/** "Add" has the position of "Save and next", so a tap made out of habit never discards the stored count. */
-export function SaveChoiceButtons({ choice, onSelect }: SaveChoiceButtonsProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  return (
-    <View style={styles.row}>
-      <Button
-        variant="secondary"
-        label={t('itemDetail.replace', { quantity: formatQuantity(choice.replacedQty) })}
-        onPress={() => onSelect('replace')}
-        style={styles.button}
-      />
-      <Button
-        label={t('itemDetail.add', { quantity: formatQuantity(choice.addedQty) })}
-        disabled={!isQuantityInRange(choice.addedQty)}
-        onPress={() => onSelect('add')}
-        style={styles.button}
       />
     </View>
   );
