@@ -29,7 +29,7 @@ export function LocationList({ sessionId, selectedLocationName, onSelect }: Loca
           ListHeaderComponent={
             sessionTotals && (
               <LocationOption
-                name={t('countList.options.allLocations')}
+                name={t('common.allLocations')}
                 totals={sessionTotals}
                 isSelected={selectedLocationName === undefined}
                 onPress={() => onSelect(undefined)}

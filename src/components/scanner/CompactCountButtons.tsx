@@ -28,8 +28,8 @@ export function CompactCountButtons({ item, controller }: CompactCountButtonsPro
     <View style={styles.row}>
       <Button
         variant="secondary"
-        label={t('scanner.item.decrement')}
-        accessibilityLabel={t('scanner.item.decrementLabel')}
+        label={t('itemDetail.decrement')}
+        accessibilityLabel={t('itemDetail.decrementLabel')}
         disabled={countedQty < ONE_UNIT}
         onPress={() => adjustCount(-ONE_UNIT)}
         style={styles.stepButton}
@@ -43,8 +43,8 @@ export function CompactCountButtons({ item, controller }: CompactCountButtonsPro
       />
       <Button
         variant="secondary"
-        label={t('scanner.item.increment')}
-        accessibilityLabel={t('scanner.item.incrementLabel')}
+        label={t('itemDetail.increment')}
+        accessibilityLabel={t('itemDetail.incrementLabel')}
         disabled={countedQty > MAX_QUANTITY - ONE_UNIT}
         onPress={() => adjustCount(ONE_UNIT)}
         style={styles.stepButton}

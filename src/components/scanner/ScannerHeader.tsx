@@ -26,7 +26,7 @@ export function ScannerHeader({
 }: ScannerHeaderProps): ReactElement {
   const { t } = useTranslation();
   const locationLabel =
-    locationName === undefined ? t('scanner.location.all') : (locationName ?? t('common.noLocation'));
+    locationName === undefined ? t('common.allLocations') : (locationName ?? t('common.noLocation'));
   return (
     <View style={styles.header}>
       <IconButton icon="x" label={t('scanner.close')} onPress={onClose} />

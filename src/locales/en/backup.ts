@@ -26,7 +26,6 @@ export const backup = {
     confirm: 'Combine counts',
     undecided_one: '1 item left to review',
     undecided_other: '{{count, number}} items left to review',
-    progress: 'Combining counts',
     success: 'Counts combined',
   },
 } as const;

@@ -1,4 +1,5 @@
 export const common = {
+  allLocations: 'All locations',
   appName: 'ShelfTally',
   back: 'Back',
   cancel: 'Cancel',

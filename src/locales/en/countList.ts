@@ -15,7 +15,6 @@ export const countList = {
     title: 'Location and order',
     order: 'Order',
     location: 'Location',
-    allLocations: 'All locations',
     showAllLocations: 'Show all locations',
     orders: { file: 'File', name: 'Name', sku: 'SKU', location: 'Location' },
   },

@@ -52,10 +52,6 @@ export const scanner = {
     undone: 'Undone',
     ofExpected: 'of {{quantity}} expected',
     announcement: '{{name}}, {{change}}. Counted: {{quantity}}',
-    decrement: '−1',
-    decrementLabel: 'Subtract 1',
-    increment: '+1',
-    incrementLabel: 'Add 1',
     edit: 'Edit count',
   },
   typing: {
@@ -66,7 +62,6 @@ export const scanner = {
     submit: 'Enter code',
   },
   location: {
-    all: 'All locations',
     title: 'Where are you counting?',
     subtitle: 'Used for products that are in several places.',
   },
