@@ -60,7 +60,7 @@ function MetricRow({ metrics, totals }: { metrics: readonly Metric[]; totals: St
           key={filter}
           icon={icon}
           tone={tone}
-          label={t(`dashboard.metrics.${filter}`)}
+          label={t(`common.metrics.${filter}`)}
           value={formatInteger(getItemCount(totals, filter))}
           onPress={() => openCountList(filter)}
         />

@@ -20,13 +20,13 @@ export function SessionRates({ session, totals }: SessionSummary): ReactElement 
     <View style={styles.container}>
       <View style={styles.rates}>
         <LabeledValue
-          label={t('dashboard.completion')}
+          label={t('common.metrics.completion')}
           value={formatPercent(completionPercent)}
           valueVariant="display"
         />
         {!isExpectedHidden(session) && (
           <LabeledValue
-            label={t('dashboard.accuracy')}
+            label={t('common.metrics.accuracy')}
             value={formatPercent(getAccuracyPercent(totals))}
             valueVariant="title"
             align="right"

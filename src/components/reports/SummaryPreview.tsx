@@ -34,14 +34,14 @@ export function SummaryPreview({ session, totals, valueSummary }: SummaryPreview
         <AppText variant="section">{session.name}</AppText>
       </View>
       <Card variant="banner" style={styles.figures}>
-        <Figure label={t('reports.figures.completion')} value={formatPercent(getCompletionPercent(totals))} />
-        <Figure label={t('reports.figures.accuracy')} value={formatPercent(getAccuracyPercent(totals))} />
+        <Figure label={t('common.metrics.completion')} value={formatPercent(getCompletionPercent(totals))} />
+        <Figure label={t('common.metrics.accuracy')} value={formatPercent(getAccuracyPercent(totals))} />
       </Card>
       <View style={styles.figures}>
         {SUMMARY_FIGURES.map((filter) => (
           <Figure
             key={filter}
-            label={t(`reports.figures.${filter}`)}
+            label={t(`common.metrics.${filter}`)}
             value={formatInteger(getItemCount(totals, filter))}
           />
         ))}

@@ -29,6 +29,16 @@ export const common = {
     critical: 'Critical',
     oversized: 'Large variance',
   },
+  metrics: {
+    all: 'Total items',
+    counted: 'Counted',
+    pending: 'Pending',
+    variance: 'Variance',
+    matching: 'Matching',
+    critical: 'Critical',
+    completion: 'Completion',
+    accuracy: 'Accuracy',
+  },
   itemStatus: { pending: 'Pending', counted: 'Counted', match: 'Match', critical: 'Critical' },
   varianceReasons: {
     damaged: 'Damaged',

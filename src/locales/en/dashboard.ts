@@ -19,8 +19,6 @@ export const dashboard = {
     pending_other: '{{count, number}} items to count',
     finished: 'Count finished',
   },
-  completion: 'Completion',
-  accuracy: 'Accuracy',
   progress: 'Count progress',
   mainActions: {
     startCounting: 'Start counting',
@@ -29,14 +27,6 @@ export const dashboard = {
     reviewVariances: 'Review variances',
     shareReport: 'Share report',
     countAgain: 'Count again',
-  },
-  metrics: {
-    all: 'Total items',
-    counted: 'Counted',
-    pending: 'Pending',
-    variance: 'Variance',
-    matching: 'Matching',
-    critical: 'Critical',
   },
   blindNotice: 'This is a blind count. The results stay hidden until you finish.',
   blindOffer: { title: 'Count blind?', description: 'Hide the expected quantities' },

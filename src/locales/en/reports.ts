@@ -29,16 +29,6 @@ export const reports = {
     pending: 'Pending items ({{itemCount, number}})',
     critical: 'Critical items ({{itemCount, number}})',
   },
-  figures: {
-    all: 'Total items',
-    counted: 'Counted',
-    pending: 'Pending',
-    variance: 'Variance',
-    matching: 'Matching',
-    critical: 'Critical',
-    completion: 'Completion',
-    accuracy: 'Accuracy',
-  },
   preview: {
     title: 'Preview',
     summaryFootnote: 'Page one also has the severity chart, any locations and sign-off lines.',

@@ -53,9 +53,9 @@ function renderColumnLabels({ t }: ReportData): Markup {
   return markup`
     <div class="columns table-header">
       <div class="wide">${t('reports.pdf.location')}</div>
-      ${ITEM_COUNT_COLUMNS.map((filter) => markup`<div class="number">${t(`reports.figures.${filter}`)}</div>`)}
-      <div class="number completion">${t('reports.figures.completion')}</div>
-      <div class="number">${t('reports.figures.accuracy')}</div>
+      ${ITEM_COUNT_COLUMNS.map((filter) => markup`<div class="number">${t(`common.metrics.${filter}`)}</div>`)}
+      <div class="number completion">${t('common.metrics.completion')}</div>
+      <div class="number">${t('common.metrics.accuracy')}</div>
     </div>`;
 }
 

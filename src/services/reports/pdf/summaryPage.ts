@@ -51,13 +51,13 @@ function renderFigures({ t, formatters: { formatInteger, formatPercent }, totals
   const renderRate = (rate: 'completion' | 'accuracy', percent: number | null): Markup => markup`
     <div class="card banner columns centered">
       <div class="wide">
-        <div class="overline brand">${t(`reports.figures.${rate}`)}</div>
+        <div class="overline brand">${t(`common.metrics.${rate}`)}</div>
         <div class="muted">${t(`reports.pdf.rateDetails.${rate}`, itemCounts)}</div>
       </div>
       <b>${formatPercent(percent)}</b>
     </div>`;
   const cards = SUMMARY_FIGURES.map((filter) =>
-    renderCard(t(`reports.figures.${filter}`), formatInteger(getItemCount(totals, filter))),
+    renderCard(t(`common.metrics.${filter}`), formatInteger(getItemCount(totals, filter))),
   );
   return markup`
     <section>
