@@ -18,13 +18,13 @@ export type ConflictAnswer = ConflictResolution | 'recount';
 
 interface ConflictSheetProps {
   item: ConflictItem;
-  isBlind: boolean;
+  isExpectedHidden: boolean;
   onAnswer: (answer: ConflictAnswer) => void;
   onClose: () => void;
 }
 
 /** No answer is preselected, because only the user knows when the stock moved. */
-export function ConflictSheet({ item, isBlind, onAnswer, onClose }: ConflictSheetProps): ReactElement {
+export function ConflictSheet({ item, isExpectedHidden, onAnswer, onClose }: ConflictSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const [answer, setAnswer] = useState<ConflictAnswer | null>(null);
@@ -49,19 +49,19 @@ export function ConflictSheet({ item, isBlind, onAnswer, onClose }: ConflictShee
         />
       }
     >
-      {!isBlind && <ConflictFigures item={item} />}
+      {!isExpectedHidden && <ConflictFigures item={item} />}
       <SectionHeader variant="section" title={t('erp.conflict.question')} />
       <ListGroup>
         <OptionRow
           title={t('erp.conflict.before')}
-          subtitle={isBlind ? t('erp.conflict.beforeBlindHelp') : beforeHelp}
+          subtitle={isExpectedHidden ? t('erp.conflict.beforeBlindHelp') : beforeHelp}
           isSelected={answer === 'keep_count'}
           onPress={() => setAnswer('keep_count')}
         />
         <OptionRow
           title={t('erp.conflict.after')}
-          subtitle={isBlind ? t('erp.conflict.afterBlindHelp') : afterHelp}
-          disabled={!isBlind && differenceTargetQty < 0}
+          subtitle={isExpectedHidden ? t('erp.conflict.afterBlindHelp') : afterHelp}
+          disabled={!isExpectedHidden && differenceTargetQty < 0}
           isSelected={answer === 'keep_difference'}
           onPress={() => setAnswer('keep_difference')}
         />

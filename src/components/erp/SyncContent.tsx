@@ -6,7 +6,7 @@ import { isExpectedHidden, isReadOnly } from '../../domain/session';
 import { getInitialSyncMode } from '../../domain/syncSummary';
 import { isConflictItem, type ConflictItem, type FailureAction } from '../../domain/uploadPlan';
 import { useErpSync } from '../../hooks/erp/useErpSync';
-import { useStartRecount } from '../../hooks/erp/useStartRecount';
+import { useRecountFailedItem } from '../../hooks/erp/useRecountFailedItem';
 import { useSyncIssues } from '../../hooks/erp/useSyncSummary';
 import { loadNextPage } from '../../hooks/loadNextPage';
 import { QueryView } from '../ui/QueryView';
@@ -25,18 +25,18 @@ export function SyncContent({ session, connection, summary }: Omit<SyncSectionPr
   const [reviewedItem, setReviewedItem] = useState<ConflictItem | null>(null);
   const failuresQuery = useSyncIssues(session.id, 'failed');
   const sync = useErpSync(session.id);
-  const startRecount = useStartRecount();
+  const recountItem = useRecountFailedItem();
   const sectionProps: SyncSectionProps = { session, connection, summary, mode, sync };
 
   function handleFailureAction(action: FailureAction, item: Item): void {
     if (action === 'retry') sync.startSync({ type: 'retry', itemId: item.id });
-    else if (action === 'recount') startRecount(item.id);
+    else if (action === 'recount') recountItem(item.id);
     else if (isConflictItem(item)) setReviewedItem(item);
   }
 
   function resolveConflict(itemId: string, answer: ConflictAnswer): void {
     setReviewedItem(null);
-    if (answer === 'recount') startRecount(itemId);
+    if (answer === 'recount') recountItem(itemId);
     else sync.startSync({ type: 'resolve', itemId, resolution: answer });
   }
 
@@ -67,7 +67,7 @@ export function SyncContent({ session, connection, summary }: Omit<SyncSectionPr
       {reviewedItem && (
         <ConflictSheet
           item={reviewedItem}
-          isBlind={isExpectedHidden(session)}
+          isExpectedHidden={isExpectedHidden(session)}
           onAnswer={(answer) => resolveConflict(reviewedItem.id, answer)}
           onClose={() => setReviewedItem(null)}
         />

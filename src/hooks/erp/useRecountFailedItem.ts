@@ -7,7 +7,7 @@ import { useAppContext } from '../useAppContext';
 import { useShowError } from '../useShowError';
 
 /** Returns a function that clears the count of a failed item and opens that item. */
-export function useStartRecount(): (itemId: string) => void {
+export function useRecountFailedItem(): (itemId: string) => void {
   const context = useAppContext();
   const navigation = useNavigation();
   const reloadSessions = useReloadSessions();
