@@ -8,6 +8,7 @@ import { joinDetails } from '../../domain/itemText';
 import { useStatusBadge } from '../../hooks/items/useStatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { buildAccessibilityLabel } from '../ui/accessibilityLabel';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -42,7 +43,7 @@ export const ItemRow = memo(function ItemRow({ item, isExpectedHidden, onPress }
   ];
 
   return (
-    <Card aria-label={labelParts.filter(Boolean).join(', ')} onPress={() => onPress(item)} style={styles.row}>
+    <Card aria-label={buildAccessibilityLabel(labelParts)} onPress={() => onPress(item)} style={styles.row}>
       <View
         testID="severity-dot"
         style={[styles.dot, isCounted ? { backgroundColor: tones[badge.tone].fill } : styles.pendingDot]}

@@ -9,6 +9,7 @@ import type { ItemListQuery } from '../../domain/itemList';
 import { joinDetails } from '../../domain/itemText';
 import { useStatusBadge } from '../../hooks/items/useStatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
+import { buildAccessibilityLabel } from '../ui/accessibilityLabel';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
@@ -35,7 +36,11 @@ export function ActionItemRow({ item, icon }: { item: Item; icon: IconName }): R
   }
 
   return (
-    <Touchable aria-label={[item.name, subtitle, badge.label].join(', ')} onPress={openItem} style={styles.row}>
+    <Touchable
+      aria-label={buildAccessibilityLabel([item.name, subtitle, badge.label])}
+      onPress={openItem}
+      style={styles.row}
+    >
       <IconTile icon={icon} tone={badge.tone} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>

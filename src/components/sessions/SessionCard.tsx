@@ -13,6 +13,7 @@ import { useSessionStatusText } from '../../hooks/sessions/useSessionStatusText'
 import { createStylesHook } from '../../hooks/useTheme';
 import { selectSession } from '../../services/sessions/selectSession';
 import { useSessionStore } from '../../store/sessionStore';
+import { buildAccessibilityLabel } from '../ui/accessibilityLabel';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -47,7 +48,12 @@ export function SessionCard({ session, totals, onSelected }: SessionCardProps): 
   return (
     <View>
       <Card
-        aria-label={[session.name, statusText, progressText, ...badges.map(({ label }) => label)].join(', ')}
+        aria-label={buildAccessibilityLabel([
+          session.name,
+          statusText,
+          progressText,
+          ...badges.map(({ label }) => label),
+        ])}
         aria-selected={isActive}
         onPress={() => selection.mutate()}
         style={[styles.card, isActive && styles.activeCard]}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SIZES, SPACING, type ToneName } from '../../constants/theme';
+import { buildAccessibilityLabel } from './accessibilityLabel';
 import { AppText, type ContentColor } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -64,7 +65,7 @@ export function ListRow({
       </View>
     );
   }
-  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  const label = buildAccessibilityLabel([title, subtitle, value]);
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.row} {...accessibilityProps}>
       {content}

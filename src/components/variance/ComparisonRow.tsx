@@ -10,6 +10,7 @@ import { joinDetails } from '../../domain/itemText';
 import { getCountStatus } from '../../domain/variance';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
+import { buildAccessibilityLabel } from '../ui/accessibilityLabel';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { ComparisonFigures } from './ComparisonFigures';
@@ -35,9 +36,15 @@ export const ComparisonRow = memo(function ComparisonRow({
     (column) => `${t(`variance.columns.${column}`)} ${comparison[column]}`,
   );
   const statusLabel = t(`variance.statuses.${getCountStatus(item)}`);
-  const label = [item.name, item.sku, item.locationName, statusLabel, ...figureLabels, valueText, remarks]
-    .filter(Boolean)
-    .join(', ');
+  const label = buildAccessibilityLabel([
+    item.name,
+    item.sku,
+    item.locationName,
+    statusLabel,
+    ...figureLabels,
+    valueText,
+    remarks,
+  ]);
 
   const content = (
     <>
