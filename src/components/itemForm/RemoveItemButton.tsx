@@ -1,31 +1,15 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '../../domain/item';
-import { invalidateItemLists } from '../../hooks/items/itemCache';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useShowError } from '../../hooks/useShowError';
-import { removeManualItem } from '../../services/items/manualItems';
-import { showSnackbar } from '../../store/snackbarStore';
+import { useRemoveItem } from '../../hooks/items/useRemoveItem';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 
 export function RemoveItemButton({ item, onRemoved }: { item: Item; onRemoved: () => void }): ReactElement {
   const { t } = useTranslation();
-  const context = useAppContext();
-  const queryClient = useQueryClient();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removeMutation = useMutation<void, Error, void>({
-    mutationFn: () => removeManualItem(context, item.id),
-    onSuccess: () => {
-      invalidateItemLists(queryClient);
-      showSnackbar({ kind: 'success', text: t('countList.form.removed', { name: item.name }) });
-      onRemoved();
-    },
-    onError: useShowError(),
-    onSettled: () => setIsConfirming(false),
-  });
+  const removeMutation = useRemoveItem(item, onRemoved);
 
   return (
     <>
@@ -37,7 +21,7 @@ export function RemoveItemButton({ item, onRemoved }: { item: Item; onRemoved: (
           message={t('countList.form.removeMessage', { name: item.name })}
           confirmLabel={t('countList.form.confirmRemove')}
           isLoading={removeMutation.isPending}
-          onConfirm={() => removeMutation.mutate()}
+          onConfirm={() => removeMutation.mutate(undefined, { onSettled: () => setIsConfirming(false) })}
           onCancel={() => setIsConfirming(false)}
         />
       )}
