@@ -6,7 +6,7 @@ import { deleteStoredData } from '../services/startup/deleteStoredData';
 import { loadStartupState } from '../services/startup/loadStartupState';
 import { useEntitlementStore } from '../store/entitlementStore';
 import { useErpSyncStore } from '../store/erpSyncStore';
-import { showSession } from '../store/sessionStore';
+import { setActiveSessionId } from '../store/sessionStore';
 import { DEFAULT_SETTINGS, updateSettings, useSettingsStore } from '../store/settingsStore';
 import { hideSnackbar } from '../store/snackbarStore';
 
@@ -24,7 +24,7 @@ async function startApp(dependencies: AppDependencies): Promise<StartupResult> {
   try {
     await useSettingsStore.persist.rehydrate();
     const { context, activeSessionId, entitlement } = await loadStartupState(dependencies);
-    showSession(activeSessionId);
+    setActiveSessionId(activeSessionId);
     useEntitlementStore.setState({ entitlement, evaluationTime: context.clock.getTime() });
     hideSnackbar();
     return { status: 'ready', context };

@@ -8,7 +8,8 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ activeSessionId: null }));
 
-export function showSession(activeSessionId: string | null): void {
+/** Also resets the Count list, whose location and search text belong to the previous session. */
+export function setActiveSessionId(activeSessionId: string | null): void {
   resetCountListView();
   useSessionStore.setState({ activeSessionId });
 }

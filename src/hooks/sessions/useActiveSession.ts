@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { findActiveSessionId, getSession } from '../../database/sessions';
 import type { CountSession } from '../../domain/session';
-import { showSession, useSessionStore } from '../../store/sessionStore';
+import { setActiveSessionId, useSessionStore } from '../../store/sessionStore';
 import { getSummaryKey } from '../queryKeys';
 import { useAppContext } from '../useAppContext';
 
@@ -23,7 +23,7 @@ export function useReloadSessions(): () => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(async () => {
     const sessionId = await findActiveSessionId(database);
-    if (sessionId !== useSessionStore.getState().activeSessionId) showSession(sessionId);
+    if (sessionId !== useSessionStore.getState().activeSessionId) setActiveSessionId(sessionId);
     await queryClient.invalidateQueries();
   }, [database, queryClient]);
 }
