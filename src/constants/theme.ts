@@ -11,7 +11,7 @@ export interface Tone {
   text: string;
 }
 
-export interface Colors {
+interface Colors {
   background: string;
   surface: string;
   surfaceMuted: string;

@@ -34,9 +34,9 @@ export type RootStackParamList = {
   Variance: { order: VarianceOrder } | undefined;
   ReportPreview: ReportSelection;
 
-  /** Leads through the connection, if none is saved, and the location picker to a new session. */
+  /** Shows the connection form if no connection is saved, then the location picker, and creates a session. */
   ErpImport: undefined;
-  /** `errorCode` is the failure that sent the user here. */
+  /** `errorCode` is the error that opened the screen. */
   ErpConnection: { errorCode: ErrorCode } | undefined;
   ErpSync: undefined;
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { ItemListQuery } from '../domain/itemList';
 
 /** The filter, order, location and search text of the Count list. */
-export type CountListView = Omit<ItemListQuery, 'sessionId'>;
+type CountListView = Omit<ItemListQuery, 'sessionId'>;
 
 const DEFAULT_VIEW: CountListView = { filter: 'all', order: 'file' };
 

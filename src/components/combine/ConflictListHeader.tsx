@@ -5,11 +5,11 @@ import { COMBINE_CHOICES, type CombineChoice } from '../../domain/combining';
 import { OptionSheet } from '../ui/OptionSheet';
 import { SectionHeader } from '../ui/SectionHeader';
 
-export function ConflictListHeader({
-  onChooseForAll,
-}: {
+interface ConflictListHeaderProps {
   onChooseForAll: (choice: CombineChoice) => void;
-}): ReactElement {
+}
+
+export function ConflictListHeader({ onChooseForAll }: ConflictListHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (

@@ -13,8 +13,9 @@ export function ScanButton(): ReactElement {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const requirePremium = usePremiumGate();
+  const tabBarInset = useTabBarInset();
   return (
-    <View style={[styles.container, { bottom: useTabBarInset() }]}>
+    <View style={[styles.container, { bottom: tabBarInset }]}>
       <Button
         icon="maximize"
         trailingIcon={isPremium ? undefined : 'lock'}

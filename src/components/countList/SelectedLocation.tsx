@@ -9,7 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
-/** Stays in view, unlike a chip, so that the items of other locations never seem to be missing. */
+/** Shows the active location filter. Unlike a chip, it cannot scroll out of view. */
 export function SelectedLocation({ locationName }: { locationName: string | null }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

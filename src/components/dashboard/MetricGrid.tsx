@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ToneName } from '../../constants/theme';
 import type { ItemFilter } from '../../domain/filters';
-import { isExpectedHidden, type CountSession } from '../../domain/session';
+import { isExpectedHidden } from '../../domain/session';
+import type { SessionSummary } from '../../domain/sessionSummary';
 import { getItemCount, type StatusTotals } from '../../domain/summary';
 import { useOpenCountList } from '../../hooks/dashboard/useOpenCountList';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -30,12 +31,7 @@ const VARIANCE_METRICS: readonly Metric[] = [
   { filter: 'critical', icon: 'alert-triangle', tone: 'red' },
 ];
 
-interface MetricGridProps {
-  session: CountSession;
-  totals: StatusTotals;
-}
-
-export function MetricGrid({ session, totals }: MetricGridProps): ReactElement {
+export function MetricGrid({ session, totals }: SessionSummary): ReactElement {
   const { t } = useTranslation();
   return (
     <>

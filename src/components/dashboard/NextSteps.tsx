@@ -11,7 +11,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 
-/** What the user can do with a finished session. */
+/** The actions that are available for a finished session. */
 export function NextSteps({ session, totals }: SessionSummary): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

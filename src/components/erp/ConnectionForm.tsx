@@ -20,7 +20,7 @@ import { DisconnectButton } from './DisconnectButton';
 
 interface ConnectionFormProps {
   connection: SavedConnection | null;
-  /** The error that led here. It is shown until the first test. */
+  /** The error that opened this screen. It is shown until the first test. */
   initialErrorCode?: ErrorCode;
 }
 
@@ -29,15 +29,15 @@ export function ConnectionForm({ connection, initialErrorCode }: ConnectionFormP
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const { control, setFocus, handleSubmit, reset, formState, canKeepApiKey } = useConnectionForm(connection);
-  const connectionTest = useTestConnection();
+  const testMutation = useTestConnection();
 
   const submitForm = handleSubmit((credentials) => {
     Keyboard.dismiss();
-    connectionTest.mutate(credentials, { onSuccess: () => reset({ ...credentials, apiKey: '' }) });
+    testMutation.mutate(credentials, { onSuccess: () => reset({ ...credentials, apiKey: '' }) });
   });
 
-  const initialErrorText = connectionTest.isIdle && initialErrorCode ? t(`errors.${initialErrorCode}`) : null;
-  const errorText = connectionTest.error ? getErrorMessage(t, connectionTest.error) : initialErrorText;
+  const initialErrorText = testMutation.isIdle && initialErrorCode ? t(`errors.${initialErrorCode}`) : null;
+  const errorText = testMutation.error ? getErrorMessage(t, testMutation.error) : initialErrorText;
   return (
     <>
       <ScreenScrollView>
@@ -53,7 +53,7 @@ export function ConnectionForm({ connection, initialErrorCode }: ConnectionFormP
           control={control}
           setFocus={setFocus}
           canKeepApiKey={canKeepApiKey}
-          isEditable={!connectionTest.isPending}
+          isEditable={!testMutation.isPending}
           onSubmit={() => void submitForm()}
         />
         <ConnectionHelp />
@@ -61,12 +61,12 @@ export function ConnectionForm({ connection, initialErrorCode }: ConnectionFormP
       </ScreenScrollView>
       <ScreenFooter>
         {errorText !== null && <Notice tone="red" icon="alert-circle" text={errorText} />}
-        {connectionTest.isSuccess && !formState.isDirty ? (
+        {testMutation.isSuccess && !formState.isDirty ? (
           <Button label={t('common.done')} onPress={() => navigation.goBack()} />
         ) : (
           <Button
-            label={connectionTest.isPending ? t('erp.connection.testing') : t('erp.connection.submit')}
-            isLoading={connectionTest.isPending}
+            label={testMutation.isPending ? t('erp.connection.testing') : t('erp.connection.submit')}
+            isLoading={testMutation.isPending}
             onPress={() => void submitForm()}
           />
         )}

@@ -9,7 +9,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 export function DisconnectButton({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useRemoveConnection();
+  const removeMutation = useRemoveConnection();
   return (
     <>
       <Button
@@ -24,8 +24,8 @@ export function DisconnectButton({ url }: { url: string }): ReactElement {
           title={t('erp.connection.disconnectTitle', { host: getServerHost(url) })}
           message={t('erp.connection.disconnectMessage')}
           confirmLabel={t('erp.connection.disconnectConfirm')}
-          isLoading={removal.isPending}
-          onConfirm={() => removal.mutate()}
+          isLoading={removeMutation.isPending}
+          onConfirm={() => removeMutation.mutate()}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -27,11 +27,11 @@ export function LocationPicker({ connection, locations }: LocationPickerProps): 
   const listedLocations = useMemo(() => searchLocations(locations, searchText), [locations, searchText]);
   const selection = useLocationSelection(locations);
   const selectedLocations = locations.filter(({ id }) => selection.selectedIds.has(id));
-  const sessionImport = useImportSession(selectedLocations);
+  const importMutation = useImportSession(selectedLocations);
 
   function startImport(): void {
     Keyboard.dismiss();
-    sessionImport.mutate('all');
+    importMutation.mutate('all');
   }
 
   return (
@@ -67,7 +67,7 @@ export function LocationPicker({ connection, locations }: LocationPickerProps): 
           onPress={startImport}
         />
       </ScreenFooter>
-      <ImportDialogs mutation={sessionImport} />
+      <ImportDialogs mutation={importMutation} />
     </>
   );
 }

@@ -23,7 +23,7 @@ export function LocationRow({ location, isSearchResult, isSelected, onPress }: L
   return (
     <View style={[styles.row, { paddingLeft: depth * SPACING.screen }]}>
       {depth > 0 && (
-        <View style={styles.branch}>
+        <View style={styles.indentIcon}>
           <Icon name="corner-down-right" size={14} color="neutral" />
         </View>
       )}
@@ -45,6 +45,6 @@ export function LocationRow({ location, isSearchResult, isSelected, onPress }: L
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  branch: { marginRight: -SPACING.sm },
+  indentIcon: { marginRight: -SPACING.sm },
   option: { flex: 1 },
 });

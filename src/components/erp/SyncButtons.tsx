@@ -11,15 +11,15 @@ import type { SyncSectionProps } from './syncSectionProps';
 export function SyncButtons(sectionProps: SyncSectionProps): ReactElement {
   const { t } = useTranslation();
   const { runningSync } = sectionProps.sync;
-  const refresh = useRefreshSession(sectionProps.session);
+  const refreshMutation = useRefreshSession(sectionProps.session);
   if (runningSync) {
     return <Button variant="secondary" icon="pause" label={t('erp.sync.stop')} onPress={runningSync.stopSync} />;
   }
   return (
     <>
       <UploadButton {...sectionProps} />
-      <Button variant="secondary" label={t('erp.import.refresh')} onPress={() => refresh.mutate('all')} />
-      <ImportDialogs mutation={refresh} />
+      <Button variant="secondary" label={t('erp.import.refresh')} onPress={() => refreshMutation.mutate('all')} />
+      <ImportDialogs mutation={refreshMutation} />
     </>
   );
 }

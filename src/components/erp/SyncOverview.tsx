@@ -23,7 +23,7 @@ export function SyncOverview({ onSelectMode, ...sectionProps }: SyncOverviewProp
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const { session, connection, summary, mode, sync } = sectionProps;
-  const lacksApplyRight = mode === 'apply' && connection?.canApply === false;
+  const isApplyForbidden = mode === 'apply' && connection?.canApply === false;
   return (
     <>
       <SyncBanner
@@ -40,8 +40,8 @@ export function SyncOverview({ onSelectMode, ...sectionProps }: SyncOverviewProp
             selectedValue={mode}
             onSelect={onSelectMode}
           />
-          <AppText variant="secondary" color={lacksApplyRight ? 'red' : 'neutral'} style={styles.modeHelp}>
-            {lacksApplyRight ? t('erp.connection.cannotApply') : t(`erp.sync.modeHelp.${mode}`)}
+          <AppText variant="secondary" color={isApplyForbidden ? 'red' : 'neutral'} style={styles.modeHelp}>
+            {isApplyForbidden ? t('erp.connection.cannotApply') : t(`erp.sync.modeHelp.${mode}`)}
           </AppText>
         </View>
       )}

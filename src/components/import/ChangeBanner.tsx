@@ -12,7 +12,7 @@ interface ChangeBannerProps {
   message: string;
 }
 
-/** What confirming will change in an existing session. */
+/** Summarizes the changes that an import makes to an existing session. */
 export function ChangeBanner({ figures, message }: ChangeBannerProps): ReactElement {
   const { formatInteger } = useFormatters();
   return (

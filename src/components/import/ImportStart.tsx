@@ -73,9 +73,10 @@ export function ImportStart({ intent, fileState: { isReading, error, pickFile } 
 /** ActivityIndicator is animated natively, so it keeps turning while a file is parsed. */
 function ReadingIndicator(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <View accessible aria-busy style={styles.reading}>
-      <ActivityIndicator size="large" color={useTheme().colors.primary} style={styles.spinner} />
+      <ActivityIndicator size="large" color={colors.primary} style={styles.spinner} />
       <AppText variant="section" align="center">
         {t('importer.start.reading')}
       </AppText>

@@ -24,7 +24,7 @@ export function MappingSheet({
   const [mapping, setMapping] = useState(preview.mapping);
   const [name, setName] = useState('');
   const [openField, setOpenField] = useState<ImportField | null>(null);
-  const isNameTaken = savedMappings.some((saved) => saved.name.toLowerCase() === name.toLowerCase());
+  const isDuplicateName = savedMappings.some((saved) => saved.name.toLowerCase() === name.toLowerCase());
 
   function applyMapping(): void {
     if (name !== '') saveMapping(name, mapping);
@@ -53,7 +53,7 @@ export function MappingSheet({
         </ListGroup>
         <TextField
           label={t('importer.mapping.nameLabel')}
-          helpText={t(isNameTaken ? 'importer.mapping.nameTaken' : 'importer.mapping.nameHelp')}
+          helpText={t(isDuplicateName ? 'importer.mapping.nameTaken' : 'importer.mapping.nameHelp')}
           returnKeyType="done"
           onChangeText={(text) => setName(text.trim())}
         />

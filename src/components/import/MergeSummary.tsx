@@ -13,8 +13,9 @@ interface MergeSummaryProps {
 
 export function MergeSummary({ sessionId, items }: MergeSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const planQuery = useMergePlan(sessionId, items);
   return (
-    <QueryView query={useMergePlan(sessionId, items)} skeletonHeights={[112]}>
+    <QueryView query={planQuery} skeletonHeights={[112]}>
       {({ newItems, changedItems }) => (
         <ChangeBanner
           figures={[

@@ -27,16 +27,20 @@ export function ProductListReview(props: ReviewProps<ProductListFile>): ReactEle
   const { table, question, items, issues } = preview;
 
   const rejectedRowCount = countRejectedRows(issues);
-  const rows = t('importer.file.rowCount', { count: table.rows.length });
+  const rowCountText = t('importer.file.rowCount', { count: table.rows.length });
   const textKey = targetSession ? 'merge' : 'new';
-  const action = t(`importer.confirm.${textKey}`, { count: items.length });
+  const actionText = t(`importer.confirm.${textKey}`, { count: items.length });
 
   return (
     <>
       <ScreenScrollView>
         <SourceCard
           {...props}
-          detail={table.sheetName === null ? rows : t('importer.file.sheetRows', { sheetName: table.sheetName, rows })}
+          detail={
+            table.sheetName === null
+              ? rowCountText
+              : t('importer.file.sheetRows', { sheetName: table.sheetName, rows: rowCountText })
+          }
         />
         {file.tables.length > 1 && (
           <ChipRow>
@@ -70,7 +74,11 @@ export function ProductListReview(props: ReviewProps<ProductListFile>): ReactEle
       </ScreenScrollView>
       {!question && (
         <ConfirmFooter
-          label={rejectedRowCount > 0 ? t('importer.confirm.withSkipped', { action, count: rejectedRowCount }) : action}
+          label={
+            rejectedRowCount > 0
+              ? t('importer.confirm.withSkipped', { action: actionText, count: rejectedRowCount })
+              : actionText
+          }
           disabled={items.length === 0}
           successText={t(`importer.success.${textKey}`, { count: items.length })}
           writeImport={(context, progressOptions) =>

@@ -7,7 +7,7 @@ import { Notice } from '../ui/Notice';
 import { OptionSheet } from '../ui/OptionSheet';
 import type { PreviewSectionProps } from './types';
 
-/** Points out that another column could be the quantity, and lets every user switch to it. */
+/** Shown when another header is also a quantity candidate. Switching to it needs no subscription. */
 export function QuantityColumnNotice({ preview, isExpectedHidden }: PreviewSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

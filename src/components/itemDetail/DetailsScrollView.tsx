@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-/** The part of Item Detail that gives way on a small screen, so that the keypad and the save buttons stay visible. */
+/** The part of Item Detail that shrinks and scrolls on a small screen, so that the keypad and the save buttons stay visible. */
 export function DetailsScrollView({ children }: { children: ReactNode }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   return (

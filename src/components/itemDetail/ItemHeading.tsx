@@ -7,7 +7,7 @@ import { joinDetails } from '../../domain/itemText';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { AppText } from '../ui/AppText';
 
-// Variants of a product often differ only at the end of the name, so a long name is set smaller and never cut.
+// Variants of a product often differ only at the end of the name, so a long name uses a smaller font and is not truncated.
 const MAX_TITLE_LENGTH = 48;
 
 export function ItemHeading({ item, action }: { item: Item; action?: ReactNode }): ReactElement {

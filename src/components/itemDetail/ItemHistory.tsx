@@ -20,8 +20,9 @@ const METHOD_ICONS: Record<CountMethod, IconName> = { manual: 'edit-3', scan: 'm
 export function ItemHistory({ itemId }: { itemId: string }): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(EVENTS_PER_PAGE);
+  const eventsQuery = useCountEvents(itemId);
   return (
-    <QueryView query={useCountEvents(itemId)} skeletonHeights={[64]}>
+    <QueryView query={eventsQuery} skeletonHeights={[64]}>
       {(events) =>
         events.length === 0 ? (
           <StateCard

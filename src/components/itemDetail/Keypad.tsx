@@ -13,7 +13,7 @@ import { KeypadKey } from './KeypadKey';
 const ROW_COUNT = 4;
 const MAX_ROW_HEIGHT = 72;
 
-/** Takes the height that the content above it leaves free, within the limits of a comfortable key. */
+/** Fills the remaining height, with rows from `SIZES.touchTarget` to `MAX_ROW_HEIGHT` high. */
 export function Keypad({ onAction }: { onAction: (action: EntryAction) => void }): ReactElement {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatters();

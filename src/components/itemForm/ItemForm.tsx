@@ -44,7 +44,10 @@ export function ItemForm({
     mutationFn: saveFields,
     onSuccess: ({ status, item }) => {
       Keyboard.dismiss();
-      if (status === 'duplicate') return setDuplicate(item);
+      if (status === 'duplicate') {
+        setDuplicate(item);
+        return;
+      }
       void reloadSessions();
       setIsFinished(true);
       onSaved(item);

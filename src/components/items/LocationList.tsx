@@ -23,6 +23,7 @@ export function LocationList({ sessionId, selectedLocationName, onSelect }: Loca
       {(locations) => (
         <FlashList
           data={locations}
+          // JSON keeps the key of `null` distinct from that of a location named "null".
           keyExtractor={({ locationName }) => JSON.stringify(locationName)}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

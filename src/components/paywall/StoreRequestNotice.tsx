@@ -6,7 +6,7 @@ import type { StoreRequest } from '../../hooks/premium/useStoreRequest';
 import { getErrorMessage } from '../../locales/errorMessage';
 import { Notice } from '../ui/Notice';
 
-/** Says why the latest request failed. A purchase that the user cancelled needs no message. */
+/** Shows the error of `request`. A purchase that the user cancelled needs no message. */
 export function StoreRequestNotice({ request }: { request: StoreRequest }): ReactElement | null {
   const { t } = useTranslation();
   if (!request.isError) return null;

@@ -10,18 +10,22 @@ import { FeatureList } from './FeatureList';
 import { PaywallHero } from './PaywallHero';
 import { StoreRequestNotice } from './StoreRequestNotice';
 
-/** Leads with `leadFeature`, the feature that the user tapped, and lists the others below it. */
-export function SubscriptionOffer({ leadFeature }: { leadFeature: PremiumFeature | undefined }): ReactElement {
+/** Shows `requestedFeature` as the heading, and lists the other features below it. */
+export function SubscriptionOffer({
+  requestedFeature,
+}: {
+  requestedFeature: PremiumFeature | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const request = useStoreRequest();
   const isPurchasing = request.isPending && request.variables === 'purchaseSubscription';
   const isRestoring = request.isPending && request.variables === 'restorePurchases';
-  const heroKey = leadFeature ? (`paywall.features.${leadFeature}` as const) : 'paywall.overview';
+  const heroKey = requestedFeature ? (`paywall.features.${requestedFeature}` as const) : 'paywall.overview';
   return (
     <>
       <ScreenScrollView>
         <PaywallHero title={t(`${heroKey}.title`)} message={t(`${heroKey}.description`)} />
-        <FeatureList features={PREMIUM_FEATURES.filter((feature) => feature !== leadFeature)} />
+        <FeatureList features={PREMIUM_FEATURES.filter((feature) => feature !== requestedFeature)} />
       </ScreenScrollView>
       <ScreenFooter>
         <StoreRequestNotice request={request} />

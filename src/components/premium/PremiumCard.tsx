@@ -1,19 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DARK_THEME, PREMIUM_GRADIENT, RADIUS, SPACING } from '../../constants/theme';
 import { ThemeContext } from '../../hooks/useTheme';
 
-interface PremiumCardProps {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** The gradient card of premium content. It is dark in both themes, so its children get the dark theme. */
-export function PremiumCard({ children, style }: PremiumCardProps): ReactElement {
+export function PremiumCard({ children }: { children: ReactNode }): ReactElement {
   return (
-    <LinearGradient colors={PREMIUM_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={[styles.card, style]}>
+    <LinearGradient colors={PREMIUM_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       <ThemeContext value={DARK_THEME}>{children}</ThemeContext>
     </LinearGradient>
   );

@@ -20,7 +20,8 @@ interface PremiumScreenGuardProps {
 export function PremiumScreenGuard({ feature, title, children }: PremiumScreenGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useIsPremium()) return children;
+  const isPremium = useIsPremium();
+  if (isPremium) return children;
   return (
     <Screen>
       <ScreenHeader title={title} />

@@ -14,9 +14,9 @@ import { FORMAT_APPEARANCES } from './formatAppearances';
 export function RecentReportRow({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const shareReport = useShareReport();
-  const deleteReport = useDeleteReport();
-  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const shareMutation = useShareReport();
+  const deleteMutation = useDeleteReport();
+  const [isConfirming, setIsConfirming] = useState(false);
   const name = t('reports.recent.name', {
     filterName: t(`common.filters.${report.filter}`),
     formatName: t(`reports.formats.${report.format}.name`),
@@ -34,27 +34,27 @@ export function RecentReportRow({ report }: { report: Report }): ReactElement {
               variant="plain"
               icon="share"
               label={t('reports.recent.share', { name, time })}
-              disabled={shareReport.isPending}
-              onPress={() => shareReport.mutate(report)}
+              disabled={shareMutation.isPending}
+              onPress={() => shareMutation.mutate(report)}
             />
             <IconButton
               variant="plain"
               icon="trash-2"
               label={t('reports.recent.delete', { name, time })}
-              onPress={() => setIsConfirmOpen(true)}
+              onPress={() => setIsConfirming(true)}
             />
           </View>
         }
       />
-      {isConfirmOpen && (
+      {isConfirming && (
         <ConfirmDialog
           isDestructive
           title={t('reports.recent.deleteTitle')}
           message={t('reports.recent.deleteMessage', { name, time })}
           confirmLabel={t('common.delete')}
-          isLoading={deleteReport.isPending}
-          onConfirm={() => deleteReport.mutate(report)}
-          onCancel={() => setIsConfirmOpen(false)}
+          isLoading={deleteMutation.isPending}
+          onConfirm={() => deleteMutation.mutate(report)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

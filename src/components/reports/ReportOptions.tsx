@@ -7,8 +7,8 @@ import { SPACING } from '../../constants/theme';
 import { getEffectiveFilter } from '../../domain/filterAccess';
 import type { StandardFilter } from '../../domain/filters';
 import type { ReportFormat } from '../../domain/report';
-import type { CountSession } from '../../domain/session';
-import { getItemCount, type StatusTotals } from '../../domain/summary';
+import type { SessionSummary } from '../../domain/sessionSummary';
+import { getItemCount } from '../../domain/summary';
 import { useIsPremium, usePremiumGate } from '../../hooks/premium/usePremiumGate';
 import { ItemFilterChips } from '../items/ItemFilterChips';
 import { Button } from '../ui/Button';
@@ -16,12 +16,7 @@ import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { FormatCard } from './FormatCard';
 
-interface ReportOptionsProps {
-  session: CountSession;
-  totals: StatusTotals;
-}
-
-export function ReportOptions({ session, totals }: ReportOptionsProps): ReactElement {
+export function ReportOptions({ session, totals }: SessionSummary): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();

@@ -20,8 +20,9 @@ interface ReportPreviewContentProps {
 
 export function ReportPreviewContent({ session, selection }: ReportPreviewContentProps): ReactElement {
   const { t } = useTranslation();
+  const previewQuery = useReportPreview(session.id, selection);
   return (
-    <QueryView query={useReportPreview(session.id, selection)} skeletonHeights={[64, 240, 240]}>
+    <QueryView query={previewQuery} skeletonHeights={[64, 240, 240]}>
       {({ fileName, totals, valueSummary, sections }) => (
         <>
           <ListGroup>

@@ -16,12 +16,12 @@ interface ShareReportButtonProps {
 export function ShareReportButton({ sessionId, selection }: ShareReportButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const createReport = useCreateReport(sessionId);
-  const shareReport = useShareReport();
+  const createMutation = useCreateReport(sessionId);
+  const shareMutation = useShareReport();
   const formatName = t(`reports.formats.${selection.format}.name`);
 
   function openShareSheet(report: Report): void {
-    shareReport.mutate(report, { onSettled: () => navigation.goBack() });
+    shareMutation.mutate(report, { onSettled: () => navigation.goBack() });
   }
 
   return (
@@ -29,15 +29,15 @@ export function ShareReportButton({ sessionId, selection }: ShareReportButtonPro
       <Button
         icon="share"
         label={t('reports.preview.share', { formatName })}
-        isLoading={createReport.isPending || createReport.isSuccess}
-        onPress={() => createReport.mutate(selection, { onSuccess: openShareSheet })}
+        isLoading={createMutation.isPending || createMutation.isSuccess}
+        onPress={() => createMutation.mutate(selection, { onSuccess: openShareSheet })}
       />
-      {createReport.isPending && (
+      {createMutation.isPending && (
         <ProgressDialog
           title={t('reports.preview.creating', { formatName })}
           message={t('reports.preview.keepOpen')}
-          fraction={createReport.progressFraction}
-          onCancel={createReport.cancel}
+          fraction={createMutation.progressFraction}
+          onCancel={createMutation.cancel}
         />
       )}
     </>

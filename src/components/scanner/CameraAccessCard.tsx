@@ -11,7 +11,7 @@ import { StateCard } from '../ui/StateCard';
 
 interface CameraAccessCardProps {
   status: Exclude<CameraStatus, 'granted' | 'loading'>;
-  /** Leaves room for scan results, once the user scans without the camera. */
+  /** Renders a Notice instead of the card, so that the results of handheld scans fit. */
   isCompact: boolean;
   onRequestAccess: () => void;
 }
@@ -21,7 +21,7 @@ export function CameraAccessCard({ status, isCompact, onRequestAccess }: CameraA
   const { t } = useTranslation();
   const { linkOpener } = useAppContext();
   const showError = useShowError();
-  const textName = status === 'blocked' ? 'denied' : status;
+  const textKey = status === 'blocked' ? 'denied' : status;
   const openSettings = (): void => void linkOpener.openSystemSettings().catch(showError);
 
   if (isCompact) {
@@ -40,12 +40,12 @@ export function CameraAccessCard({ status, isCompact, onRequestAccess }: CameraA
       <StateCard
         icon={status === 'undetermined' ? 'camera' : 'camera-off'}
         tone={status === 'failed' ? 'red' : 'brand'}
-        title={t(`scanner.camera.${textName}.title`)}
-        message={t(`scanner.camera.${textName}.message`)}
+        title={t(`scanner.camera.${textKey}.title`)}
+        message={t(`scanner.camera.${textKey}.message`)}
       >
         {status === 'undetermined' && <Button label={t('scanner.camera.allow')} onPress={onRequestAccess} />}
         {status === 'failed' && <Button label={t('common.retry')} onPress={onRequestAccess} />}
-        {textName === 'denied' && <Button label={t('scanner.camera.openSettings')} onPress={openSettings} />}
+        {textKey === 'denied' && <Button label={t('scanner.camera.openSettings')} onPress={openSettings} />}
         {status === 'denied' && (
           <Button variant="text" isCompact label={t('scanner.camera.askAgain')} onPress={onRequestAccess} />
         )}

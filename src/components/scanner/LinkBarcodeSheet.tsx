@@ -33,7 +33,7 @@ export function LinkBarcodeSheet({
   const [item, setItem] = useState(oldLink?.item);
   const { mutate: changeLink, isPending } = useChangeBarcodeLink(sessionId);
 
-  function offerUndo(): void {
+  function handleLinkRemoved(): void {
     const action = { label: t('common.undo'), onPress: () => changeLink({ newLink: oldLink }) };
     showSnackbar({ kind: 'success', text: t('scanner.link.removed'), action });
     onSaved();
@@ -72,7 +72,7 @@ export function LinkBarcodeSheet({
               variant="danger"
               label={t('scanner.link.remove')}
               disabled={isPending}
-              onPress={() => changeLink({ oldLink }, { onSuccess: offerUndo })}
+              onPress={() => changeLink({ oldLink }, { onSuccess: handleLinkRemoved })}
             />
           )}
         </>

@@ -24,9 +24,10 @@ interface ScannerPanelProps {
 export function ScannerPanel({ session, scanner, onTypeCode }: ScannerPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const bottomInset = useBottomInset();
   const { scannedItem, controller } = scanner;
   return (
-    <View style={[styles.panel, { paddingBottom: useBottomInset() }]}>
+    <View style={[styles.panel, { paddingBottom: bottomInset }]}>
       <ScrollView
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}

@@ -23,7 +23,8 @@ export function SheetList<Row>(listProps: SheetListProps<Row>): ReactElement {
 }
 
 function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  const styles = useStyles();
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -15,7 +15,7 @@ interface ViewfinderProps {
   hasScannedItem: boolean;
 }
 
-function getHintName({
+function getHintKey({
   outcome,
   isPaused,
   hasScannedItem,
@@ -36,7 +36,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
       <View testID="scan-frame" style={[styles.frame, { borderColor }]} />
       <View style={styles.hint}>
         <AppText variant="label" align="center">
-          {t(`scanner.hints.${getHintName(props)}`)}
+          {t(`scanner.hints.${getHintKey(props)}`)}
         </AppText>
       </View>
     </View>

@@ -37,7 +37,7 @@ export function SessionCard({ session, totals, onSelected }: SessionCardProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const isActive = useSessionStore((state) => state.activeSessionId === session.id);
-  const selection = useSessionMutation({
+  const selectMutation = useSessionMutation({
     mutationFn: (context) => selectSession(context, session.id),
     onSuccess: onSelected,
   });
@@ -55,7 +55,7 @@ export function SessionCard({ session, totals, onSelected }: SessionCardProps): 
           ...badges.map(({ label }) => label),
         ])}
         aria-selected={isActive}
-        onPress={() => selection.mutate()}
+        onPress={() => selectMutation.mutate()}
         style={[styles.card, isActive && styles.activeCard]}
       >
         <View style={styles.titles}>

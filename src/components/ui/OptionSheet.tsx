@@ -4,7 +4,7 @@ import { ListGroup } from './ListGroup';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -47,7 +47,8 @@ export function ScreenScrollView({ children }: ContainerProps): ReactElement {
 /** Holds the main action of a pushed screen within thumb reach. */
 export function ScreenFooter({ children }: ContainerProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.footer, { paddingBottom: useBottomInset() }]}>{children}</View>;
+  const bottomInset = useBottomInset();
+  return <View style={[styles.footer, { paddingBottom: bottomInset }]}>{children}</View>;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONTS, RADIUS, SIZES, SPACING, TEXT_VARIANTS } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -30,7 +31,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

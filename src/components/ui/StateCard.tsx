@@ -12,7 +12,7 @@ interface StateCardProps {
   tone?: ToneName;
   title: string;
   message: string;
-  /** The buttons that lead out of this state. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

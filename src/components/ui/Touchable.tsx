@@ -10,10 +10,9 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '../../hooks/useTheme';
 
-export interface TouchableProps extends AccessibilityProps {
+interface TouchableProps extends AccessibilityProps {
   children: ReactNode;
   onPress: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   hitSlop?: number;
   onLayout?: (event: LayoutChangeEvent) => void;

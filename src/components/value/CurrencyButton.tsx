@@ -10,7 +10,7 @@ import { CurrencySheet } from './CurrencySheet';
 export function CurrencyButton({ session: { id, currencyCode } }: { session: CountSession }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const setCurrency = useSessionMutation<string>({
+  const currencyMutation = useSessionMutation<string>({
     mutationFn: (context, code) => setSessionCurrency(context, id, code),
   });
   return (
@@ -26,7 +26,7 @@ export function CurrencyButton({ session: { id, currencyCode } }: { session: Cou
       {isSheetOpen && (
         <CurrencySheet
           selectedCode={currencyCode}
-          onSelect={setCurrency.mutate}
+          onSelect={currencyMutation.mutate}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

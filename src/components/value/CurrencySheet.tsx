@@ -17,9 +17,11 @@ interface CurrencySheetProps {
 export function CurrencySheet({ selectedCode, onSelect, onClose }: CurrencySheetProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const currencies = searchCurrencies(searchText).sort(
-    (first, second) => Number(second.code === selectedCode) - Number(first.code === selectedCode),
-  );
+  const matches = searchCurrencies(searchText);
+  const currencies = [
+    ...matches.filter(({ code }) => code === selectedCode),
+    ...matches.filter(({ code }) => code !== selectedCode),
+  ];
   return (
     <Sheet
       hasOwnScrolling

@@ -31,7 +31,7 @@ export const ComparisonRow = memo(function ComparisonRow({
   const styles = useStyles();
   const comparison = formatComparison(item, useFormatters());
   const reason = item.varianceReason && t(`common.varianceReasons.${item.varianceReason}`);
-  const remarks = joinDetails([reason, item.note]);
+  const annotationText = joinDetails([reason, item.note]);
   const figureLabels = COMPARISON_COLUMNS.filter((column) => comparison[column] !== EMPTY_VALUE).map(
     (column) => `${t(`variance.columns.${column}`)} ${comparison[column]}`,
   );
@@ -43,7 +43,7 @@ export const ComparisonRow = memo(function ComparisonRow({
     statusLabel,
     ...figureLabels,
     valueText,
-    remarks,
+    annotationText,
   ]);
 
   const content = (
@@ -59,9 +59,9 @@ export const ComparisonRow = memo(function ComparisonRow({
         )}
       </View>
       <ComparisonFigures item={item} comparison={comparison} />
-      {remarks !== '' && (
+      {annotationText !== '' && (
         <AppText variant="secondary" color="neutral" numberOfLines={1}>
-          {remarks}
+          {annotationText}
         </AppText>
       )}
     </>

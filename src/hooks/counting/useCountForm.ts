@@ -68,15 +68,15 @@ export function useCountForm(item: Item): CountForm {
   const entryQty = getEntryQuantity(entry, decimalSeparator);
   const annotation = { note, varianceReason };
   const { errors, isSubmitted } = formState;
-  // A sum is incomplete after each operator key, which is an error only when the user saves it.
-  const isStillTyping = errors.text?.type === 'incomplete' && !isSubmitted;
+  // An expression is incomplete after each operator key, which is an error only when the user saves it.
+  const isErrorSuppressed = errors.text?.type === 'incomplete' && !isSubmitted;
 
   return {
     entry,
     entryQty,
     quantities: { expectedQty: item.expectedQty, countedQty: text === '' ? item.countedQty : entryQty },
     saveChoice: getSaveChoice(entry, entryContext),
-    errorText: isStillTyping ? undefined : errors.text?.message,
+    errorText: isErrorSuppressed ? undefined : errors.text?.message,
     annotation,
     isDirty: text !== '' || !isSameAnnotation(annotation, item),
     editEntry(action) {

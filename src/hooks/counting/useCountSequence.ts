@@ -53,7 +53,7 @@ export function useCountSequence({ navigation, route }: RootScreenProps<'ItemDet
         setLastChange(savedChange);
         openItem(nextItem);
       },
-      // The count is stored, so a failed lookup must not read as a failed save.
+      // The count is stored, so a failed lookup must not be reported as a failed save.
       () => closeScreen(savedChange, message),
     );
   }

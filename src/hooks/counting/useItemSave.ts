@@ -8,10 +8,10 @@ import { updateCachedItem } from '../items/itemCache';
 import { useAppContext } from '../useAppContext';
 import { useShowError } from '../useShowError';
 
-/** Where the user goes after a save: to the previous screen or to the next item. */
+/** The navigation target after a save: the previous screen or the next item. */
 export type SaveDestination = 'back' | 'next';
 
-export interface SaveRequest extends ItemChange {
+interface SaveRequest extends ItemChange {
   destination: SaveDestination;
 }
 

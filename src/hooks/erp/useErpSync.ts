@@ -18,7 +18,7 @@ import { useShowErpError } from './useShowErpError';
 export interface ErpSync {
   /** The sync that is running, for this session or another. */
   runningSync: RunningSync | null;
-  /** Why the last sync that this screen started has stopped. */
+  /** The error of the last sync that this screen started. */
   error: Error | null;
   /** Does nothing while a sync is running. */
   startSync: (request: SyncRequest) => void;
@@ -55,11 +55,11 @@ export function useErpSync(sessionId: string): ErpSync {
     if (useErpSyncStore.getState().runningSync) return;
     const controller = new AbortController();
     const stopSync = (): void => controller.abort();
-    const onProgress = (fraction: number): void =>
+    const setRunningSync = (fraction: number): void =>
       useErpSyncStore.setState({ runningSync: { sessionId, fraction, stopSync } });
     hideSnackbar();
-    onProgress(0);
-    mutate({ request, signal: controller.signal, onProgress });
+    setRunningSync(0);
+    mutate({ request, signal: controller.signal, onProgress: setRunningSync });
   }
 
   return { runningSync, error: getErrorCode(error) === 'cancelled' ? null : error, startSync };

@@ -30,6 +30,7 @@ export function useSyncIssues(sessionId: string, kind: SyncIssueKind): UseInfini
   return useInfiniteQuery({
     queryKey: getSummaryKey('syncIssues', sessionId, kind),
     queryFn: ({ pageParam }: { pageParam: number }) => listSyncIssues(database, sessionId, kind, pageParam),
+    // The page parameter is the `position` of the last loaded item, and positions start at 0.
     initialPageParam: -1,
     getNextPageParam: (lastPage) => lastPage[PAGE_SIZE - 1]?.position,
     select: flattenPages,

@@ -13,8 +13,9 @@ export function useColumnSamples(table: Table, isExpectedHidden: boolean): (head
   return (header) => {
     const cells = listSampleCells(table, header, SAMPLE_COUNT);
     if (cells.length === 0) return t('importer.mapping.emptyColumn');
-    if (isExpectedHidden && cells.some((cell) => readNumber(cell, '.') !== null))
+    if (isExpectedHidden && cells.some((cell) => readNumber(cell, '.') !== null)) {
       return t('importer.mapping.hiddenColumn');
+    }
     return cells
       .map(readText)
       .map((text) => (text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text))

@@ -9,7 +9,7 @@ interface SearchAlternatives {
   spellings: string[];
 }
 
-/** What to offer after a search that listed nothing. */
+/** The suggestions for a `searchText` that matched no listed item. */
 export function useSearchAlternatives(sessionId: string, searchText: string): UseQueryResult<SearchAlternatives> {
   const { database } = useAppContext();
   return useQuery({

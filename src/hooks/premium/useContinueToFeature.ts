@@ -27,5 +27,8 @@ export function useContinueToFeature(feature: PremiumFeature | undefined): void 
     if (shouldContinue) continueToFeature();
   }, [shouldContinue]);
 
-  useEffect(() => () => useEntitlementStore.setState({ pendingAction: null }), []);
+  // A Paywall that closes without a purchase discards the action.
+  useEffect(() => {
+    return () => useEntitlementStore.setState({ pendingAction: null });
+  }, []);
 }

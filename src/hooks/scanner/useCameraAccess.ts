@@ -6,7 +6,7 @@ import { useIsAppInForeground } from '../useIsAppInForeground';
 
 export type CameraStatus = CameraPermission | 'loading' | 'failed';
 
-export interface CameraAccess {
+interface CameraAccess {
   status: CameraStatus;
   /** Shows the system prompt if it is needed. After a failure, this starts the camera again. */
   requestAccess: () => void;

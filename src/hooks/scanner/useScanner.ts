@@ -36,7 +36,7 @@ export function useScanner(sessionId: string): Scanner {
   const showError = useShowError();
   const { recentOutcome, playFeedback } = useScanFeedback();
 
-  function waitForReturn(): Promise<void> {
+  function waitForFocus(): Promise<void> {
     return new Promise((resolve) => {
       const removeListener = navigation.addListener('focus', () => {
         removeListener();
@@ -47,7 +47,7 @@ export function useScanner(sessionId: string): Scanner {
 
   function openItem(itemId: string): Promise<void> {
     navigation.navigate('ItemDetail', { itemId });
-    return waitForReturn();
+    return waitForFocus();
   }
 
   function reportError(error: unknown, barcode?: Barcode): void {
@@ -71,14 +71,13 @@ export function useScanner(sessionId: string): Scanner {
   );
   const state = useStore(controller.store);
 
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    return () => {
       const discardedScanCount = controller.discardScans();
       if (discardedScanCount === 0) return;
       showSnackbar({ kind: 'warning', text: t('scanner.scansDiscarded', { count: discardedScanCount }) });
-    },
-    [controller, t],
-  );
+    };
+  }, [controller, t]);
 
   function openAddItem(barcode: Barcode): Promise<void> {
     controller.dismissUnmatched(barcode);
@@ -88,7 +87,7 @@ export function useScanner(sessionId: string): Scanner {
       barcode: productCode,
       locationName: state.locationName ?? undefined,
     });
-    return waitForReturn();
+    return waitForFocus();
   }
 
   return {

@@ -22,7 +22,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         title={t('paywall.productName')}
         action={<IconButton icon="x" label={t('common.close')} onPress={() => navigation.goBack()} />}
       />
-      {isSubscribed ? <ActiveSubscription isNew={!wasSubscribedOnOpen} /> : <SubscriptionOffer leadFeature={feature} />}
+      {isSubscribed ? (
+        <ActiveSubscription isNew={!wasSubscribedOnOpen} />
+      ) : (
+        <SubscriptionOffer requestedFeature={feature} />
+      )}
     </Screen>
   );
 }

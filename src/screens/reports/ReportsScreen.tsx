@@ -36,8 +36,9 @@ export function ReportsScreen(): ReactElement {
 
 function NewReportSection({ session }: { session: CountSession }): ReactElement {
   const { t } = useTranslation();
+  const totalsQuery = useSessionTotals(session.id);
   return (
-    <QueryView query={useSessionTotals(session.id)} skeletonHeights={[76, 140, 120, 52]}>
+    <QueryView query={totalsQuery} skeletonHeights={[76, 140, 120, 52]}>
       {(totals) => {
         if (getItemCount(totals, 'all') === 0) {
           return <StateCard icon="file-text" title={t('reports.empty.title')} message={t('reports.empty.message')} />;

@@ -14,14 +14,14 @@ export function ArchiveDialog({ session, totals, onClose }: SessionPromptProps):
     onSuccess: onClose,
   });
 
-  const sentences: string[] = [t('sessions.archive.message', { name: session.name })];
-  if (totals.pending > 0) sentences.push(t('sessions.archive.pending', { count: totals.pending }));
-  if (session.source === 'erp') sentences.push(t('sessions.archive.erp'));
+  const messageParts: string[] = [t('sessions.archive.message', { name: session.name })];
+  if (totals.pending > 0) messageParts.push(t('sessions.archive.pending', { count: totals.pending }));
+  if (session.source === 'erp') messageParts.push(t('sessions.archive.erp'));
 
   return (
     <ConfirmDialog
       title={t('sessions.archive.title')}
-      message={sentences.join(' ')}
+      message={messageParts.join(' ')}
       confirmLabel={t('sessions.archive.confirm')}
       isLoading={mutation.isPending}
       onConfirm={() => mutation.mutate()}
