@@ -1,18 +1,15 @@
 import { listContributions } from '../../database/contributions';
 import { listCountedSerials } from '../../database/countedSerials';
 import type { SqlReader } from '../../database/database';
-import { forEachItemBatch } from '../../database/itemPages';
 import { listLinkedBarcodes } from '../../database/linkedBarcodes';
 import { getSession } from '../../database/sessions';
-import { getSessionTotals } from '../../database/totals';
-import { throwIfCancelled } from '../../domain/errors';
 import type { StandardFilter } from '../../domain/filters';
 import { groupBy } from '../../domain/groupBy';
 import type { Item } from '../../domain/item';
 import type { ProgressOptions } from '../../domain/progress';
 import { isExpectedHidden } from '../../domain/session';
-import { getItemCount } from '../../domain/summary';
 import type { ServiceContext } from '../context';
+import { visitItemBatches } from '../items/visitItemBatches';
 import type { BackupItem } from './backup';
 import { BYTE_ORDER_MARK, formatCsvLines, getCsvDialect } from './csvText';
 import { createRowEncoder, CSV_HEADERS } from './encodeRows';
@@ -22,11 +19,10 @@ export function buildCsv(
   context: ServiceContext,
   sessionId: string,
   filter: StandardFilter,
-  { signal, onProgress }: ProgressOptions = {},
+  progressOptions: ProgressOptions = {},
 ): Promise<string> {
   return context.database.runTransaction(async (transaction) => {
     const session = await getSession(transaction, sessionId);
-    const itemCount = getItemCount(await getSessionTotals(transaction, sessionId), filter);
     const dialect = getCsvDialect(context.locale.languageTag);
     const encodeRow = createRowEncoder(
       { ...session, sourceSessionId: sessionId, exportedAt: context.clock.getTime(), filter },
@@ -35,13 +31,11 @@ export function buildCsv(
 
     const chunks = [BYTE_ORDER_MARK, formatCsvLines([CSV_HEADERS], dialect)];
     let rowCount = 0;
-    await forEachItemBatch(transaction, { sessionId, filter, order: 'file' }, async (items) => {
+    await visitItemBatches(transaction, { sessionId, filter }, progressOptions, async (items) => {
       const backupItems = await loadBackupItems(transaction, items);
       const rows = backupItems.map((item, index) => encodeRow(item, rowCount + index));
       chunks.push(formatCsvLines(rows, dialect));
       rowCount += rows.length;
-      onProgress?.(rowCount / itemCount);
-      throwIfCancelled(signal);
     });
     return chunks.join('');
   });

@@ -3,8 +3,7 @@ import { saveContributions } from '../../database/contributions';
 import type { Transaction } from '../../database/database';
 import { insertLinkedBarcodes } from '../../database/linkedBarcodes';
 import { getSession, insertSession, setActiveSessionId, updateSession } from '../../database/sessions';
-import { throwIfCancelled } from '../../domain/errors';
-import type { ProgressOptions } from '../../domain/progress';
+import { createBatchProgress, type ProgressOptions } from '../../domain/progress';
 import { getErpFields } from '../../domain/syncState';
 import type { ServiceContext } from '../context';
 import { appendItems } from '../items/appendItems';
@@ -18,7 +17,7 @@ import { writeBackupCounts, type BackupCountChange } from './writeBackupCounts';
 export function restoreBackup(
   context: ServiceContext,
   { session, items }: Backup,
-  { signal, onProgress }: ProgressOptions = {},
+  progressOptions: ProgressOptions = {},
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const sessionId = context.random.generateId();
@@ -30,11 +29,10 @@ export function restoreBackup(
     });
     await setActiveSessionId(transaction, sessionId);
 
-    const batches = splitIntoBatches(items);
-    for (const [batchIndex, batch] of batches.entries()) {
+    const completeBatch = createBatchProgress(items.length, progressOptions);
+    for (const batch of splitIntoBatches(items)) {
       await restoreItems(transaction, context, sessionId, batch);
-      onProgress?.((batchIndex + 1) / batches.length);
-      throwIfCancelled(signal);
+      completeBatch(batch.length);
     }
 
     // The status is written last, because an archived session accepts no items.

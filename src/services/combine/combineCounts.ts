@@ -3,9 +3,8 @@ import { saveContributions } from '../../database/contributions';
 import type { Transaction } from '../../database/database';
 import { getAnnotation } from '../../domain/annotation';
 import { getCombinedContributions, getCombinedQty, type CombineChoice } from '../../domain/combining';
-import { throwIfCancelled } from '../../domain/errors';
 import type { NewItem } from '../../domain/item';
-import type { ProgressOptions } from '../../domain/progress';
+import { createBatchProgress, type ProgressOptions } from '../../domain/progress';
 import { getErpChangesAfterCombine } from '../../domain/syncState';
 import type { Backup, BackupItem } from '../backup/backup';
 import { writeBackupCounts, type BackupCountChange } from '../backup/writeBackupCounts';
@@ -30,7 +29,7 @@ interface Resolution {
 export function combineCounts(
   context: ServiceContext,
   request: CombineRequest,
-  { signal, onProgress }: ProgressOptions = {},
+  progressOptions: ProgressOptions = {},
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const plan = await planCombination(transaction, request.sessionId, request.backup);
@@ -40,11 +39,10 @@ export function combineCounts(
       return choice ? [{ entry, choice }] : [];
     });
 
-    const batches = splitIntoBatches(resolutions);
-    for (const [batchIndex, batch] of batches.entries()) {
+    const completeBatch = createBatchProgress(resolutions.length, progressOptions);
+    for (const batch of splitIntoBatches(resolutions)) {
       await storeResolutions(transaction, context, request.sessionId, batch);
-      onProgress?.((batchIndex + 1) / batches.length);
-      throwIfCancelled(signal);
+      completeBatch(batch.length);
     }
   });
 }
