@@ -1,6 +1,7 @@
 import { AppError } from '../domain/errors';
+import { isRecord } from '../domain/isRecord';
 import { createExceptionError, createStatusError } from './odooErrors';
-import { isRecord, readNumber, readRecord } from './responseValues';
+import { readNumber, readRecord } from './responseValues';
 import type { Transport, TransportOptions } from './transport';
 
 interface ServiceCall {

@@ -1,4 +1,5 @@
 import { AppError } from '../domain/errors';
+import { isRecord } from '../domain/isRecord';
 
 // Each reader checks one value of a response and converts it. An import passes about a million values through them.
 
@@ -12,10 +13,6 @@ export interface OdooReference {
 /** The message names no value, because a response can contain product names and quantities. */
 export function createShapeError(expectedShape: string): AppError {
   return new AppError('erp_not_odoo', `Unexpected response: expectedShape=${expectedShape}`);
-}
-
-export function isRecord(value: unknown): value is OdooRecord {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 export function readRecord(value: unknown): OdooRecord {

@@ -1,7 +1,8 @@
 import { isConnectionError } from '../domain/erpConnection';
 import { AppError, getErrorCode } from '../domain/errors';
+import { isRecord } from '../domain/isRecord';
 import { callService } from './jsonRpcTransport';
-import { createShapeError, isRecord, readArray, readRecord } from './responseValues';
+import { createShapeError, readArray, readRecord } from './responseValues';
 import type { TransportOptions } from './transport';
 
 const MIN_MAJOR_VERSION = 15;

@@ -1,5 +1,6 @@
 import type { Contribution } from '../../domain/contribution';
 import type { StandardFilter } from '../../domain/filters';
+import { isRecord } from '../../domain/isRecord';
 import type { Item, LinkedBarcode } from '../../domain/item';
 import { isQuantityInRange } from '../../domain/quantity';
 import type { CountSession } from '../../domain/session';
@@ -46,10 +47,6 @@ export function isInteger(value: unknown): value is number {
 
 export function isString(value: unknown): value is string {
   return typeof value === 'string';
-}
-
-function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
 }
 
 function isQuantity(value: unknown): boolean {
