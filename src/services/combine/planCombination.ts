@@ -9,10 +9,10 @@ import type { Item } from '../../domain/item';
 import type { CountSession } from '../../domain/session';
 import { DEFAULT_ERP_FIELDS } from '../../domain/syncState';
 import type { Backup, BackupItem, BackupSession } from '../backup/backup';
-import { matchItems, STOCK_KEY_FUNCTIONS, type GetMatchKey } from '../import/matchItems';
+import { matchItems, SKU_LOCATION_KEY_FUNCTIONS, type GetMatchKey } from '../import/matchItems';
 import { listSessionItems } from '../items/listSessionItems';
 
-const ERP_KEY_FUNCTIONS: readonly GetMatchKey[] = STOCK_KEY_FUNCTIONS.map(
+const ERP_KEY_FUNCTIONS: readonly GetMatchKey[] = SKU_LOCATION_KEY_FUNCTIONS.map(
   (getKey) => (item) => (item.erpProductId ? `erp:${item.erpProductId}:${item.erpLocationId}` : getKey(item)),
 );
 
@@ -46,7 +46,7 @@ export async function planCombination(reader: SqlReader, sessionId: string, back
   const fileItems = isSameErp ? backup.items : backup.items.map((item) => ({ ...item, ...DEFAULT_ERP_FIELDS }));
   const matches = isSameErp
     ? matchErpItems(storedItems, fileItems)
-    : matchItems(storedItems, fileItems, STOCK_KEY_FUNCTIONS);
+    : matchItems(storedItems, fileItems, SKU_LOCATION_KEY_FUNCTIONS);
   const removedMatches = backup.session.filter === 'all' ? matchRemovedItems(storedItems, matches) : [];
 
   const contributionsByItemId = groupBy(storedContributions, ({ itemId }) => itemId);
@@ -67,7 +67,11 @@ export async function planCombination(reader: SqlReader, sessionId: string, back
 function matchErpItems(storedItems: readonly Item[], fileItems: readonly BackupItem[]): Map<BackupItem, Item> {
   const matches = matchItems(storedItems, fileItems, ERP_KEY_FUNCTIONS);
   const unmatchedFileItems = fileItems.filter((item) => !matches.has(item));
-  const skuMatches = matchItems(listUnmatchedItems(storedItems, matches), unmatchedFileItems, STOCK_KEY_FUNCTIONS);
+  const skuMatches = matchItems(
+    listUnmatchedItems(storedItems, matches),
+    unmatchedFileItems,
+    SKU_LOCATION_KEY_FUNCTIONS,
+  );
   for (const [fileItem, item] of skuMatches) {
     if (fileItem.erpProductId === null || item.erpProductId === null) matches.set(fileItem, item);
   }

@@ -4,7 +4,7 @@ import { joinDetails } from '../../domain/itemText';
 import { MAX_QUANTITY, type Quantity } from '../../domain/quantity';
 import { splitNumberText } from './cellNumber';
 import type { ImportItem } from './importItem';
-import { getStockKey } from './matchItems';
+import { getSkuLocationKey } from './matchItems';
 import { readProductRows, type ProductRow } from './productRows';
 import type { FixCode, ReportIssue, RowIssue } from './rowIssues';
 import { hasExtraCells, isTotalRow } from './rowShape';
@@ -57,7 +57,7 @@ export function buildItems(table: Table, options: BuildOptions): BuildResult {
       const expectedQty = Math.max(quantity, 0);
       const note = quantity < 0 ? options.formatNegativeNote(quantity) : '';
       const item = { sku, name: row.name || sku, barcode, unit, locationName, unitCost, expectedQty, note };
-      const key = getStockKey(item);
+      const key = getSkuLocationKey(item);
       const firstItem = itemsByKey.get(key);
       if (firstItem) resolveDuplicate(firstItem, item, reportIssue);
       else itemsByKey.set(key, item);

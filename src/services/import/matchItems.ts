@@ -8,14 +8,14 @@ export type ItemIdentity = Pick<Item, 'sku' | 'name' | 'locationName'> &
 export type GetMatchKey = (item: ItemIdentity) => string | null;
 
 /** Identifies a SKU in a location, case-sensitively. The length prefix keeps two different pairs from colliding. */
-export function getStockKey({ sku, locationName }: Pick<Item, 'sku' | 'locationName'>): string {
+export function getSkuLocationKey({ sku, locationName }: Pick<Item, 'sku' | 'locationName'>): string {
   return `${sku.length}:${sku}${locationName ?? ''}`;
 }
 
 /** The name is tried first, because ERP products in one location can share a SKU or have none. */
-export const STOCK_KEY_FUNCTIONS: readonly GetMatchKey[] = [
-  (item) => `${item.name.length}:${item.name}${getStockKey(item)}`,
-  (item) => (item.sku === '' ? null : getStockKey(item)),
+export const SKU_LOCATION_KEY_FUNCTIONS: readonly GetMatchKey[] = [
+  (item) => `${item.name.length}:${item.name}${getSkuLocationKey(item)}`,
+  (item) => (item.sku === '' ? null : getSkuLocationKey(item)),
 ];
 
 /** Pairs each incoming item with at most one stored item. Each key function applies to the items still unpaired. */

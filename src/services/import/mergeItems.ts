@@ -8,7 +8,7 @@ import type { ServiceContext } from '../context';
 import { appendItems } from '../items/appendItems';
 import { listSessionItems } from '../items/listSessionItems';
 import { toImportItem, type ImportItem } from './importItem';
-import { matchItems, STOCK_KEY_FUNCTIONS, type GetMatchKey } from './matchItems';
+import { matchItems, SKU_LOCATION_KEY_FUNCTIONS, type GetMatchKey } from './matchItems';
 
 export interface MergePlan {
   newItems: ImportItem[];
@@ -18,7 +18,7 @@ export interface MergePlan {
 
 export function planMerge(storedItems: readonly Item[], incomingItems: readonly ImportItem[]): MergePlan {
   const matches = matchItems(storedItems, incomingItems, [
-    ...STOCK_KEY_FUNCTIONS,
+    ...SKU_LOCATION_KEY_FUNCTIONS,
     ...listSkuKeyFunctions(storedItems, incomingItems),
   ]);
 

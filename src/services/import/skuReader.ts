@@ -1,5 +1,5 @@
 import { isTruncatedIdentifier } from '../spreadsheet/worksheet';
-import { getStockKey } from './matchItems';
+import { getSkuLocationKey } from './matchItems';
 import type { ProductRow } from './productRows';
 import type { ReportIssue } from './rowIssues';
 import { readBarcode } from './rowValues';
@@ -14,16 +14,16 @@ export function createSkuReader(productRows: readonly ProductRow[]): SkuReader {
 
   /** A name that is already a SKU in the row's location gets a suffix: "Vase", "Vase-2". */
   function generateSku({ name, locationName }: ProductRow): string {
-    usedKeys ??= new Set(productRows.map(getStockKey));
-    const nameKey = getStockKey({ sku: name, locationName });
+    usedKeys ??= new Set(productRows.map(getSkuLocationKey));
+    const nameKey = getSkuLocationKey({ sku: name, locationName });
     let suffix = lastSuffixByKey.get(nameKey) ?? 1;
     let sku = name;
-    while (usedKeys.has(getStockKey({ sku, locationName }))) {
+    while (usedKeys.has(getSkuLocationKey({ sku, locationName }))) {
       suffix += 1;
       sku = `${name}-${suffix}`;
     }
     lastSuffixByKey.set(nameKey, suffix);
-    usedKeys.add(getStockKey({ sku, locationName }));
+    usedKeys.add(getSkuLocationKey({ sku, locationName }));
     return sku;
   }
 
