@@ -1,3 +1,4 @@
+import { sortBy } from './sortBy';
 import { getSortKey, normalizeText, splitWords } from './text';
 
 export interface ErpLocation {
@@ -26,21 +27,26 @@ export function buildLocationTree(locations: readonly ErpLocation[]): LocationNo
     descendantCounts.set(ancestorId, (descendantCounts.get(ancestorId) ?? 0) + 1);
   }
 
-  const entries = locations.map((location) => {
-    const ancestors = location.ancestorIds.flatMap((id) => locationsById.get(id) ?? []);
+  function listAncestors(location: ErpLocation): ErpLocation[] {
+    return location.ancestorIds.flatMap((id) => locationsById.get(id) ?? []);
+  }
+
+  // A tab sorts before every printable character, and the id separates siblings that share a name.
+  function getPathKey(location: ErpLocation): string {
+    return [...listAncestors(location), location].map(({ id, name }) => `${getSortKey(name)}\t${id}\t`).join('');
+  }
+
+  return sortBy(locations, getPathKey).map((location) => {
+    const ancestors = listAncestors(location);
     const parent = ancestors.at(-1);
-    const node: LocationNode = {
+    return {
       ...location,
       depth: ancestors.length,
       relativeName: parent ? location.name.replace(`${parent.name}/`, '') : location.name,
       descendantCount: descendantCounts.get(location.id) ?? 0,
       searchText: normalizeText(location.name),
     };
-    // A tab sorts before every printable character, and the id separates siblings that share a name.
-    const sortKey = [...ancestors, location].map(({ id, name }) => `${getSortKey(name)}\t${id}\t`).join('');
-    return { node, sortKey };
   });
-  return entries.sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1)).map(({ node }) => node);
 }
 
 export function searchLocations(nodes: readonly LocationNode[], searchText: string): LocationNode[] {

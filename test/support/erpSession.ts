@@ -9,7 +9,7 @@ import type { ConflictResolution } from '../../src/domain/uploadPlan';
 import { saveCountedQuantity } from '../../src/services/counting/saveCountedQuantity';
 import { writeCounts } from '../../src/services/counting/writeCounts';
 import { openSavedConnection, testAndSaveConnection } from '../../src/services/erp/connection';
-import type { ProductScope } from '../../src/services/erp/import/buildItems';
+import type { ProductScope } from '../../src/services/erp/import/buildErpItems';
 import { importSession } from '../../src/services/erp/import/importSession';
 import { refreshSession } from '../../src/services/erp/import/refreshSession';
 import type { SyncRequest } from '../../src/services/erp/queueItems';

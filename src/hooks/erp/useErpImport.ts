@@ -5,7 +5,7 @@ import type { ErpLocation } from '../../domain/erpLocations';
 import { getErrorCode } from '../../domain/errors';
 import { isExpectedHidden, type CountSession } from '../../domain/session';
 import { openSavedConnection } from '../../services/erp/connection';
-import type { ProductScope } from '../../services/erp/import/buildItems';
+import type { ProductScope } from '../../services/erp/import/buildErpItems';
 import { importSession } from '../../services/erp/import/importSession';
 import { refreshSession } from '../../services/erp/import/refreshSession';
 import { showSnackbar } from '../../store/snackbarStore';

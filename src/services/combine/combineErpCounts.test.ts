@@ -2,7 +2,7 @@ import { createConflict, createErpSession, type ErpTestSession } from '../../../
 import { readBackup } from '../../../test/support/importServices';
 import { toQuantity } from '../../domain/quantity';
 import { buildCsv } from '../backup/buildCsv';
-import type { ProductScope } from '../erp/import/buildItems';
+import type { ProductScope } from '../erp/import/buildErpItems';
 import { syncSession } from '../erp/syncSession';
 import { listSessionItems } from '../items/listSessionItems';
 import { selectSession } from '../sessions/selectSession';

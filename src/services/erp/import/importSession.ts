@@ -6,7 +6,7 @@ import type { CountSession } from '../../../domain/session';
 import type { ServiceContext } from '../../context';
 import { appendItems } from '../../items/appendItems';
 import { addSession } from '../../sessions/addSession';
-import { buildItems, buildPackBarcodes, type ProductScope } from './buildItems';
+import { buildErpItems, buildPackBarcodes, type ProductScope } from './buildErpItems';
 import { fetchSnapshot } from './fetchSnapshot';
 import { splitImportProgress } from './importProgress';
 
@@ -25,7 +25,7 @@ export async function importSession(
 ): Promise<CountSession> {
   const { onPage, storeOptions } = splitImportProgress(progressOptions);
   const snapshot = await fetchSnapshot(client, locationIds, onPage);
-  const newItems = buildItems(snapshot, scope);
+  const newItems = buildErpItems(snapshot, scope);
   if (newItems.length === 0)
     throw new AppError('erp_no_products', `The locations have no products with scope=${scope}`);
 

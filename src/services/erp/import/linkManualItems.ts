@@ -6,7 +6,7 @@ import type { Item } from '../../../domain/item';
 import { normalizeText } from '../../../domain/text';
 import { isErpItem } from '../../../domain/uploadPlan';
 import { listSessionItems } from '../../items/listSessionItems';
-import type { ImportedItem } from './buildItems';
+import type { NewErpItem } from './buildErpItems';
 
 /**
  * Links each manual item to the one new ERP item with its SKU and location. Otherwise that item would be added as
@@ -15,7 +15,7 @@ import type { ImportedItem } from './buildItems';
 export async function linkManualItems(
   transaction: Transaction,
   sessionId: string,
-  importedItems: readonly ImportedItem[],
+  importedItems: readonly NewErpItem[],
 ): Promise<void> {
   const storedItems = await listSessionItems(transaction, sessionId);
   const storedKeys = new Set(storedItems.filter(isErpItem).map(getStockKey));
@@ -35,7 +35,7 @@ export async function linkManualItems(
 }
 
 /** An empty SKU identifies no product, and a count in another unit would upload a wrong quantity. */
-function isSameProductAndUnit(item: Item, newItem: ImportedItem): boolean {
+function isSameProductAndUnit(item: Item, newItem: NewErpItem): boolean {
   const isSameUnit = item.unit === '' || normalizeText(item.unit) === normalizeText(newItem.unit);
   return isSameUnit && (item.sku !== '' || item.name === newItem.name);
 }

@@ -18,13 +18,13 @@ import { assertSessionServer } from '../connection';
 import { runWithSyncLock } from '../syncLock';
 import {
   assertItemLimit,
-  buildItem,
-  buildItems,
+  buildErpItem,
+  buildErpItems,
   buildPackBarcodes,
   IMPORTED_FIELDS,
-  type ImportedItem,
+  type NewErpItem,
   type ProductScope,
-} from './buildItems';
+} from './buildErpItems';
 import { fetchSnapshot, type ErpSnapshot } from './fetchSnapshot';
 import { splitImportProgress } from './importProgress';
 import { linkManualItems } from './linkManualItems';
@@ -49,7 +49,7 @@ export function refreshSession(
     const initialSession = await database.runTransaction((transaction) => getWritableSession(transaction, sessionId));
     assertSessionServer(initialSession, client.account);
     const snapshot = await fetchSnapshot(client, initialSession.erpLocationIds, onPage);
-    const importedItems = buildItems(snapshot, scope);
+    const importedItems = buildErpItems(snapshot, scope);
 
     return database.runTransaction(async (transaction) => {
       const session = await getWritableSession(transaction, sessionId);
@@ -88,7 +88,7 @@ async function updateStoredItems(
       const stock = stocksByLocationId.get(item.erpLocationId);
       const product = stock?.catalog.productsById.get(item.erpProductId);
       if (!stock || !product) continue;
-      const mergedItem = mergeItem(item, buildItem(snapshot, stock, product));
+      const mergedItem = mergeItem(item, buildErpItem(snapshot, stock, product));
       if (MERGED_FIELDS.some((field) => mergedItem[field] !== item[field])) changedItems.push(mergedItem);
     }
     await updateItems(transaction, changedItems, MERGED_FIELDS);
@@ -98,7 +98,7 @@ async function updateStoredItems(
   return { storedKeys, updatedCount };
 }
 
-function mergeItem(item: Item, importedItem: ImportedItem): Item {
+function mergeItem(item: Item, importedItem: NewErpItem): Item {
   if (item.countedQty === null) {
     // The new baseline already includes an unconfirmed apply, so recovery must not replace it later.
     return { ...item, ...importedItem, ...(item.idempotencyKey !== null && NO_UNCONFIRMED_WRITE) };

@@ -3,6 +3,7 @@ import { getUploadRestriction, sumQuants, toExpectedQuantity, type StockReferenc
 import { AppError } from '../../../domain/errors';
 import { groupBy } from '../../../domain/groupBy';
 import type { Item, LinkedBarcode } from '../../../domain/item';
+import { sortBy } from '../../../domain/sortBy';
 import { getSortKey } from '../../../domain/text';
 import { MAX_ROW_COUNT } from '../../spreadsheet/limits';
 import type { ErpSnapshot, LocationStock } from './fetchSnapshot';
@@ -22,7 +23,7 @@ export const IMPORTED_FIELDS = [
   'uploadRestriction',
 ] as const;
 
-export type ImportedItem = Pick<Item, (typeof IMPORTED_FIELDS)[number]> & StockReference;
+export type NewErpItem = Pick<Item, (typeof IMPORTED_FIELDS)[number]> & StockReference;
 
 export function assertItemLimit(itemCount: number, scope: ProductScope): void {
   if (itemCount <= MAX_ROW_COUNT) return;
@@ -34,25 +35,18 @@ export function assertItemLimit(itemCount: number, scope: ProductScope): void {
 }
 
 /** Returns the items by location and then by name. The limit is checked first, because there can be millions. */
-export function buildItems(snapshot: ErpSnapshot, scope: ProductScope): ImportedItem[] {
-  const selections = snapshot.stocks.map((stock) => {
-    const stockedProducts = listStockedProducts(stock);
-    const archivedProducts = stockedProducts.filter((product) => product.isArchived);
-    return {
-      stock,
-      productLists: scope === 'all' ? [stock.catalog.activeProducts, archivedProducts] : [stockedProducts],
-    };
-  });
-  const productLists = selections.flatMap((selection) => selection.productLists);
+export function buildErpItems(snapshot: ErpSnapshot, scope: ProductScope): NewErpItem[] {
+  const productLists = snapshot.stocks.flatMap((stock) => selectProductLists(stock, scope));
   const itemCount = productLists.reduce((sum, products) => sum + products.length, 0);
   assertItemLimit(itemCount, scope);
 
-  return selections.flatMap(({ stock, productLists }) =>
-    sortByName(productLists.flat()).map((product) => buildItem(snapshot, stock, product)),
-  );
+  return snapshot.stocks.flatMap((stock) => {
+    const products = sortByName(selectProductLists(stock, scope).flat());
+    return products.map((product) => buildErpItem(snapshot, stock, product));
+  });
 }
 
-export function buildItem(snapshot: ErpSnapshot, stock: LocationStock, product: ErpProduct): ImportedItem {
+export function buildErpItem(snapshot: ErpSnapshot, stock: LocationStock, product: ErpProduct): NewErpItem {
   const quants = stock.quantsByProductId.get(product.id) ?? [];
   const baselineQty = sumQuants(quants);
   const isSessionCurrency = snapshot.currencyCode !== null && stock.catalog.currencyCode === snapshot.currencyCode;
@@ -78,6 +72,13 @@ export function buildPackBarcodes(snapshot: ErpSnapshot, items: readonly Item[])
   );
 }
 
+/** The lists are not concatenated, so that counting them does not copy the catalog for each location. */
+function selectProductLists(stock: LocationStock, scope: ProductScope): ErpProduct[][] {
+  const stockedProducts = listStockedProducts(stock);
+  if (scope === 'stocked') return [stockedProducts];
+  return [stock.catalog.activeProducts, stockedProducts.filter((product) => product.isArchived)];
+}
+
 function listStockedProducts({ catalog, quantsByProductId }: LocationStock): ErpProduct[] {
   return [...quantsByProductId]
     .filter(([, quants]) => quants.some((quant) => quant.units !== 0))
@@ -85,8 +86,5 @@ function listStockedProducts({ catalog, quantsByProductId }: LocationStock): Erp
 }
 
 function sortByName(products: readonly ErpProduct[]): ErpProduct[] {
-  return products
-    .map((product) => ({ product, sortKey: getSortKey(`${product.name}\t${product.id}`) }))
-    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
-    .map(({ product }) => product);
+  return sortBy(products, ({ id, name }) => getSortKey(`${name}\t${id}`));
 }
