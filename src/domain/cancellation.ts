@@ -1,4 +1,4 @@
-import { AppError, throwIfCancelled } from './errors';
+import { AppError } from './errors';
 
 /** For an `operation` that cannot be stopped: rejects as soon as `signal` aborts, and discards the later result. */
 export async function runUntilCancelled<Result>(
@@ -13,4 +13,9 @@ export async function runUntilCancelled<Result>(
       .finally(() => signal?.removeEventListener('abort', handleAbort))
       .then(resolve, reject);
   });
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('cancelled', 'Operation stopped: signal.aborted=true');
 }

@@ -94,8 +94,3 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'unexpected';
 }
-
-/** React Native's AbortSignal has no `throwIfAborted`. */
-export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new AppError('cancelled', 'Operation stopped: signal.aborted=true');
-}

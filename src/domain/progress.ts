@@ -1,4 +1,4 @@
-import { throwIfCancelled } from './errors';
+import { throwIfCancelled } from './cancellation';
 
 /** Accepted by every operation that shows progress and can be cancelled. */
 export interface ProgressOptions {

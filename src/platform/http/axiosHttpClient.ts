@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
-import { AppError, throwIfCancelled } from '../../domain/errors';
+import { throwIfCancelled } from '../../domain/cancellation';
+import { AppError } from '../../domain/errors';
 import type { HttpClient } from './types';
 
 export const REQUEST_TIMEOUT_MS = 30_000;

@@ -1,7 +1,8 @@
 import { insertReport } from '../../database/reports';
 import { getSession } from '../../database/sessions';
 import { getSessionTotals } from '../../database/totals';
-import { AppError, throwIfCancelled } from '../../domain/errors';
+import { throwIfCancelled } from '../../domain/cancellation';
+import { AppError } from '../../domain/errors';
 import type { ProgressOptions } from '../../domain/progress';
 import { isReportAvailable, type Report, type ReportSelection } from '../../domain/report';
 import { getReportFileName } from '../../domain/reportFileName';

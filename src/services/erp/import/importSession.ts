@@ -1,6 +1,7 @@
 import type { OdooClient } from '../../../api/odooClient';
 import { insertLinkedBarcodes } from '../../../database/linkedBarcodes';
-import { AppError, throwIfCancelled } from '../../../domain/errors';
+import { throwIfCancelled } from '../../../domain/cancellation';
+import { AppError } from '../../../domain/errors';
 import type { ProgressOptions } from '../../../domain/progress';
 import type { CountSession } from '../../../domain/session';
 import type { ServiceContext } from '../../context';
