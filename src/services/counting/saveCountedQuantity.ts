@@ -46,7 +46,7 @@ export async function applyCountRequest(
   return writeCount(transaction, context, { item, newQty, newOffsetQty, method, overrides });
 }
 
-export function getNewQuantity(item: Item, operation: CountOperation): Quantity | null {
+function getNewQuantity(item: Item, operation: CountOperation): Quantity | null {
   switch (operation.type) {
     case 'replace':
       return operation.quantity;
