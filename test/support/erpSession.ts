@@ -1,11 +1,11 @@
 import { getItemPage } from '../../src/database/itemPages';
 import { getSession, updateSession } from '../../src/database/sessions';
 import { getSyncSummary } from '../../src/database/syncSummary';
+import type { ConflictResolution } from '../../src/domain/erpItem';
 import type { ProgressOptions } from '../../src/domain/progress';
 import { toQuantity } from '../../src/domain/quantity';
 import type { CountSession } from '../../src/domain/session';
 import type { CountEditKind, SyncMode } from '../../src/domain/syncState';
-import type { ConflictResolution } from '../../src/domain/uploadPlan';
 import { saveCountedQuantity } from '../../src/services/counting/saveCountedQuantity';
 import { writeCounts } from '../../src/services/counting/writeCounts';
 import { openSavedConnection, testAndSaveConnection } from '../../src/services/erp/connection';

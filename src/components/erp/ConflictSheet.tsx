@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { getOffsetKeepingDifference, type ConflictItem, type ConflictResolution } from '../../domain/erpItem';
 import { joinDetails } from '../../domain/itemText';
-import { getOffsetKeepingDifference, type ConflictItem, type ConflictResolution } from '../../domain/uploadPlan';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

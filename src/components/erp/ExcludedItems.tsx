@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getExclusionReason, type ExclusionReason } from '../../domain/erpItem';
 import type { CountSession } from '../../domain/session';
-import { getExclusionReason, type ExclusionReason } from '../../domain/uploadPlan';
 import { useSyncIssues } from '../../hooks/erp/useSyncSummary';
 import { loadNextPage } from '../../hooks/loadNextPage';
 import type { IconName } from '../ui/Icon';

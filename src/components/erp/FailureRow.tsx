@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getFailureAction, isConflictItem, type FailureAction } from '../../domain/erpItem';
 import type { Item } from '../../domain/item';
 import { isExpectedHidden, isReadOnly, type CountSession } from '../../domain/session';
-import { getFailureAction, isConflictItem, type FailureAction } from '../../domain/uploadPlan';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../ui/Button';
 import { SyncIssueRow } from './SyncIssueRow';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isConflictItem, type ConflictItem, type FailureAction } from '../../domain/erpItem';
 import type { Item } from '../../domain/item';
 import { isExpectedHidden, isReadOnly } from '../../domain/session';
 import { getInitialSyncMode } from '../../domain/syncSummary';
-import { isConflictItem, type ConflictItem, type FailureAction } from '../../domain/uploadPlan';
 import { useErpSync } from '../../hooks/erp/useErpSync';
 import { useRecountFailedItem } from '../../hooks/erp/useRecountFailedItem';
 import { useSyncIssues } from '../../hooks/erp/useSyncSummary';

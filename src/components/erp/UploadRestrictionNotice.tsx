@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getExclusionReason } from '../../domain/erpItem';
 import type { Item } from '../../domain/item';
 import type { CountSession } from '../../domain/session';
-import { getExclusionReason } from '../../domain/uploadPlan';
 import { Notice } from '../ui/Notice';
 
 /** Renders nothing unless `item` is in an ERP session and can never be uploaded. */

@@ -1,13 +1,13 @@
+import type { Transaction } from '../../database/database';
 import { ERP_COLUMNS } from '../../database/itemColumns';
 import { getItem, updateItems } from '../../database/items';
 import { getWritableSession } from '../../database/sessions';
-import type { Transaction } from '../../database/database';
 import { queueCountedItems, queueFailedItems } from '../../database/syncQueue';
+import { getOffsetKeepingDifference, isConflictItem, type ConflictResolution } from '../../domain/erpItem';
 import { toExpectedQuantity } from '../../domain/erpStock';
 import { AppError } from '../../domain/errors';
 import type { Item } from '../../domain/item';
 import { NO_FAILURE, type SyncMode } from '../../domain/syncState';
-import { getOffsetKeepingDifference, isConflictItem, type ConflictResolution } from '../../domain/uploadPlan';
 import type { ServiceContext } from '../context';
 import { writeCount } from '../counting/writeCounts';
 

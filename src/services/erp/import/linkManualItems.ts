@@ -1,10 +1,10 @@
 import type { Transaction } from '../../../database/database';
 import { updateItems } from '../../../database/items';
+import { isErpItem } from '../../../domain/erpItem';
 import { getStockKey } from '../../../domain/erpStock';
 import { groupBy } from '../../../domain/groupBy';
 import type { Item } from '../../../domain/item';
 import { normalizeText } from '../../../domain/text';
-import { isErpItem } from '../../../domain/uploadPlan';
 import { listSessionItems } from '../../items/listSessionItems';
 import type { NewErpItem } from './buildErpItems';
 

@@ -1,6 +1,7 @@
 import { applyQuantity, clearDraft, writeDraft } from '../../../api/stockWrites';
+import type { CountedErpItem } from '../../../domain/erpItem';
 import { roundQuantity, sumQuants } from '../../../domain/erpStock';
-import type { CountedErpItem, UploadPlan } from '../../../domain/uploadPlan';
+import type { UploadPlan } from '../../../domain/uploadPlan';
 import type { GroupContext } from './groupContext';
 import {
   buildFailure,

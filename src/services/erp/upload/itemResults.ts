@@ -1,10 +1,11 @@
 import { ERP_COLUMNS } from '../../../database/itemColumns';
 import { listItemsByIds, updateItems } from '../../../database/items';
 import { getWritableSession } from '../../../database/sessions';
+import { isErpItem, type ErpItem } from '../../../domain/erpItem';
 import type { Item } from '../../../domain/item';
 import type { Quantity } from '../../../domain/quantity';
 import { NO_UNCONFIRMED_WRITE, type ErpFields, type SyncFailureReason } from '../../../domain/syncState';
-import { getOwnDraft, isErpItem, type ErpItem, type UploadPlan } from '../../../domain/uploadPlan';
+import { getOwnDraft, type UploadPlan } from '../../../domain/uploadPlan';
 import type { GroupContext } from './groupContext';
 
 export interface ItemResult {

@@ -1,7 +1,8 @@
 import { fetchTracking } from '../../../api/products';
 import { mergeDuplicateQuants } from '../../../api/stockWrites';
+import type { CountedErpItem } from '../../../domain/erpItem';
 import { hasDuplicateQuants } from '../../../domain/erpStock';
-import { planUpload, type CountedErpItem, type UploadPlan } from '../../../domain/uploadPlan';
+import { planUpload, type UploadPlan } from '../../../domain/uploadPlan';
 import type { GroupContext } from './groupContext';
 import { buildFailure, storeResults, type ItemResult } from './itemResults';
 import { fetchItemQuants, listProductIds } from './readStock';

@@ -1,7 +1,7 @@
 import type { OdooClient } from '../../../api/odooClient';
 import { fetchQuants } from '../../../api/stockReads';
+import type { ErpItem } from '../../../domain/erpItem';
 import { createQuantLookup, type QuantLookup } from '../../../domain/erpStock';
-import type { ErpItem } from '../../../domain/uploadPlan';
 
 export function listProductIds(items: readonly ErpItem[]): number[] {
   return [...new Set(items.map((item) => item.erpProductId))];

@@ -1,7 +1,8 @@
 import { fetchAdjustedStockKeys } from '../../../api/stockReads';
+import { isCountedErpItem, type ErpItem } from '../../../domain/erpItem';
 import { getStockKey } from '../../../domain/erpStock';
 import { groupBy } from '../../../domain/groupBy';
-import { getTargetQuantity, isCountedErpItem, type ErpItem } from '../../../domain/uploadPlan';
+import { getTargetQuantity } from '../../../domain/uploadPlan';
 import type { GroupContext } from './groupContext';
 import { getAppliedServerState, reloadQueuedItems, storeResults, type ItemResult } from './itemResults';
 import { listProductIds } from './readStock';

@@ -1,7 +1,8 @@
 import type { OdooClient } from '../../../api/odooClient';
 import { clearDraft } from '../../../api/stockWrites';
+import type { ErpItem } from '../../../domain/erpItem';
 import { NO_UNCONFIRMED_WRITE } from '../../../domain/syncState';
-import { getOwnDraft, type ErpItem } from '../../../domain/uploadPlan';
+import { getOwnDraft } from '../../../domain/uploadPlan';
 import type { GroupContext } from './groupContext';
 import { storeResults, type ItemResult } from './itemResults';
 import { fetchItemQuants } from './readStock';

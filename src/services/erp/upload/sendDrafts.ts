@@ -1,7 +1,8 @@
 import { markDraftOutdated, writeDraft } from '../../../api/stockWrites';
+import type { CountedErpItem } from '../../../domain/erpItem';
 import { listAttributableQuants } from '../../../domain/erpStock';
 import { NO_UNCONFIRMED_WRITE } from '../../../domain/syncState';
-import type { CountedErpItem, UploadPlan } from '../../../domain/uploadPlan';
+import type { UploadPlan } from '../../../domain/uploadPlan';
 import type { GroupContext } from './groupContext';
 import { getPlannedServerState, storeResults, type ItemResult } from './itemResults';
 import { planUploads } from './planUploads';

@@ -1,4 +1,4 @@
-import { isCountedErpItem, type ErpItem } from '../../../domain/uploadPlan';
+import { isCountedErpItem, type ErpItem } from '../../../domain/erpItem';
 import { applyCounts } from './applyCounts';
 import type { GroupContext } from './groupContext';
 import { buildFailure, reloadQueuedItems, storeResults } from './itemResults';
