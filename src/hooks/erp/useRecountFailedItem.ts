@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { resetForRecount } from '../../services/erp/queueItems';
+import { resetForRecount } from '../../services/erp/resetForRecount';
 import { useReloadSessions } from '../sessions/useActiveSession';
 import { useAppContext } from '../useAppContext';
 import { useShowError } from '../useShowError';

@@ -1,6 +1,6 @@
 import { createConflict, createErpSession } from '../../../test/support/erpSession';
 import { toQuantity } from '../../domain/quantity';
-import { resetForRecount } from './queueItems';
+import { resetForRecount } from './resetForRecount';
 
 describe('the expected quantity after importing again', () => {
   it('excludes an applied count that was corrected since', async () => {

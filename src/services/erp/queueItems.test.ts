@@ -1,7 +1,7 @@
 import { createConflict } from '../../../test/support/erpSession';
 import { toQuantity } from '../../domain/quantity';
 import { saveCountedQuantity } from '../counting/saveCountedQuantity';
-import { resetForRecount } from './queueItems';
+import { resetForRecount } from './resetForRecount';
 
 async function createKeptDifference() {
   const erp = await createConflict();
