@@ -45,7 +45,9 @@ export function readWorksheets(bytes: Uint8Array, { hasRowLimit = true } = {}): 
 function readWorkbook(bytes: Uint8Array, options: ParsingOptions): WorkBook {
   try {
     if (hasSignature(bytes, ZIP_SIGNATURE)) assertUncompressedSize(bytes);
-    return isBinaryWorkbook(bytes) ? read(bytes, { ...options, type: 'array' }) : readText(decodeText(bytes), options);
+    return isBinaryWorkbook(bytes)
+      ? read(bytes, { ...options, type: 'array' })
+      : readTextWorkbook(decodeText(bytes), options);
   } catch (error) {
     if (error instanceof AppError) throw error;
     const code = /password|encrypt/i.test(String(error)) ? 'file_password_protected' : 'file_unreadable';
@@ -53,7 +55,7 @@ function readWorkbook(bytes: Uint8Array, options: ParsingOptions): WorkBook {
   }
 }
 
-function readText(text: string, options: ParsingOptions): WorkBook {
+function readTextWorkbook(text: string, options: ParsingOptions): WorkBook {
   const sample = text.slice(0, TEXT_SAMPLE_LENGTH);
   if (BINARY_CONTENT_PATTERN.test(sample)) throw new AppError('file_unreadable', 'The file has an unknown signature');
   // Some systems export an HTML or XML table with the extension .xls.

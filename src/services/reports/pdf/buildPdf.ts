@@ -11,8 +11,8 @@ import { hasLocationAppendix, renderLocationTable } from './locationTable';
 import { markup, type Markup } from './markup';
 import { getSummarySize, getTableSize } from './pageLayout';
 import { loadReportData } from './reportData';
+import { renderRunningHeader, type ReportTable } from './reportTable';
 import { renderSummaryPage } from './summaryPage';
-import { renderRunningHeader, type Table } from './table';
 
 /** The web view's memory use grows with the size of its document, so a table is printed in parts. */
 export const PART_ROW_COUNT = 1000;
@@ -40,7 +40,7 @@ export async function buildPdf(
     let printedRowCount = 0;
     let printedHeaderHtml = '';
 
-    async function printTablePart(title: string, { columnLabels, rows }: Table): Promise<void> {
+    async function printTablePart(title: string, { columnLabels, rows }: ReportTable): Promise<void> {
       const header = renderRunningHeader(data, title, columnLabels);
       if (header.html !== printedHeaderHtml) {
         await assembler.setRunningHeader(await printPart(header, getTableSize(paperSize)));

@@ -4,7 +4,7 @@ import type { Item } from '../../../domain/item';
 import { getCountStatus } from '../../../domain/variance';
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
-import type { Table } from './table';
+import type { ReportTable } from './reportTable';
 
 // In CSS pixels.
 const MIN_COLUMN_WIDTH = 60;
@@ -19,7 +19,7 @@ interface Column {
 }
 
 /** Each number column is as wide as its longest figure, so no figure wraps or moves under another label. */
-export function renderItemTable(data: ReportData, items: readonly Item[]): Table {
+export function renderItemTable(data: ReportData, items: readonly Item[]): ReportTable {
   const rows = items.map((item) => ({ item, figures: formatFigures(data, item) }));
   const columnNames: readonly ColumnName[] = data.valueSummary ? [...COMPARISON_COLUMNS, 'value'] : COMPARISON_COLUMNS;
   const columns = columnNames.map((name): Column => {
@@ -28,13 +28,10 @@ export function renderItemTable(data: ReportData, items: readonly Item[]): Table
   });
   return {
     columnLabels: renderColumnLabels(data, columns),
-    rows: rows.map(({ item, figures }) =>
-      renderRow(
-        data,
-        item,
-        renderCells(columns, (name) => figures[name]),
-      ),
-    ),
+    rows: rows.map(({ item, figures }) => {
+      const numberCells = renderCells(columns, (name) => figures[name]);
+      return renderRow(data, item, numberCells);
+    }),
   };
 }
 

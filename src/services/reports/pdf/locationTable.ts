@@ -2,7 +2,7 @@ import type { ItemFilter } from '../../../domain/filters';
 import { getAccuracyPercent, getCompletionPercent, getItemCount, type LocationTotals } from '../../../domain/summary';
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
-import type { Table } from './table';
+import type { ReportTable } from './reportTable';
 
 const SUMMARY_LINE_COUNT = 12;
 const CHARACTERS_PER_LINE = 32;
@@ -14,7 +14,7 @@ export function hasLocationAppendix({ locations }: ReportData): boolean {
   return locations.length > getSummaryCapacity(locations);
 }
 
-export function renderLocationTable(data: ReportData, locations: readonly LocationTotals[]): Table {
+export function renderLocationTable(data: ReportData, locations: readonly LocationTotals[]): ReportTable {
   return { columnLabels: renderColumnLabels(data), rows: locations.map((location) => renderRow(data, location)) };
 }
 

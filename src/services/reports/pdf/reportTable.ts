@@ -1,7 +1,7 @@
 import { markup, type Markup } from './markup';
 import type { ReportData } from './reportData';
 
-export interface Table {
+export interface ReportTable {
   columnLabels: Markup;
   rows: Markup[];
 }
