@@ -33,7 +33,10 @@ function buildBackupText(sampleName: SampleName) {
   const encodeRow = createRowEncoder(OTHER_SESSION, { ...dialect, isVarianceHidden: false });
   const rows = SAMPLE_FACTORIES[sampleName]().items.map((item, index) => {
     const countedQty = index < 6 ? toQuantity(12 + 6 * index) : null;
-    return encodeRow({ ...DEFAULT_ITEM_FIELDS, ...item, countedQty, linkedBarcodes: [], contributions: [] }, index);
+    return encodeRow(
+      { ...DEFAULT_ITEM_FIELDS, ...item, countedQty, linkedBarcodes: [], contributions: [], countedSerials: [] },
+      index,
+    );
   });
   return formatCsvLines([CSV_HEADERS, ...rows], dialect);
 }
