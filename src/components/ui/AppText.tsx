@@ -32,12 +32,14 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
-  const variantStyle = TEXT_VARIANTS[variant];
+  const { lineHeight, ...fontStyle } = TEXT_VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, 1 + MAX_FONT_SIZE_INCREASE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, 1 + MAX_FONT_SIZE_INCREASE / fontStyle.fontSize)}
       style={[
-        variantStyle,
+        fontStyle,
+        // A lineHeight does not shrink with the font. If the frame rounds below it, iOS shrinks the text to 4 points.
+        textProps.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight },
         { color: getContentColor(theme, color), textAlign: align },
         isTabular && styles.tabular,
         style,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, type ToneName } from '../../constants/theme';
+import { SPACING, TEXT_VARIANTS, type ToneName } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -39,5 +39,5 @@ export function MetricCard({ label, value, icon, tone, onPress }: MetricCardProp
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
-  value: { lineHeight: 28 },
+  value: { minHeight: TEXT_VARIANTS.title.lineHeight },
 });
