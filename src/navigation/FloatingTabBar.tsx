@@ -7,12 +7,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Platform, View, type AccessibilityRole } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
 import { Touchable } from '../components/ui/Touchable';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../constants/theme';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../hooks/useTabBarInset';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import type { TabParamList } from './routes';
@@ -24,12 +24,15 @@ const TABS: readonly { name: keyof TabParamList; icon: IconSvgElement }[] = [
   { name: 'Settings', icon: Settings01Icon },
 ];
 
+// iOS has no trait for `tablist` or `tab`. VoiceOver announces the children of a `tabbar` as tabs.
+const TAB_BAR_ROLE: AccessibilityRole = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   if (isKeyboardVisible) return null;
 
   return (
@@ -40,7 +43,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
         locations={[0, 0.45]}
         style={styles.fade}
       />
-      <View role="tablist" style={styles.bar}>
+      <View accessibilityRole={TAB_BAR_ROLE} style={styles.bar}>
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const tone = isSelected ? 'brand' : 'neutral';
