@@ -12,6 +12,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
 
 interface QuantityBannerProps {
@@ -48,11 +49,7 @@ export function QuantityBanner({
           <ExpectedColumn quantities={quantities} hasStatus={errorText === undefined} />
         )}
       </View>
-      {errorText !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="label" color="red">
-          {errorText}
-        </AppText>
-      )}
+      {errorText !== undefined && <ErrorText variant="label" text={errorText} />}
     </Card>
   );
 }

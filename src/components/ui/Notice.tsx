@@ -5,6 +5,7 @@ import { RADIUS, SPACING, type ToneName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 
 interface NoticeProps {
@@ -20,15 +21,13 @@ export function Notice({ text, tone = 'neutral', icon = 'info', action }: Notice
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].container }]}>
       <Icon name={icon} size={18} color={tone} />
-      <AppText
-        role={tone === 'red' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="secondary"
-        color={tone}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
+      {tone === 'red' ? (
+        <ErrorText text={text} style={styles.text} />
+      ) : (
+        <AppText aria-live="polite" variant="secondary" color={tone} style={styles.text}>
+          {text}
+        </AppText>
+      )}
       {action && <Button variant="secondary" isCompact {...action} />}
     </View>
   );

@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { RADIUS, SIZES, TEXT_VARIANTS } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref' | 'style'> {
   label: string;
@@ -30,11 +31,7 @@ export function TextField({ label, helpText, errorText, ...inputProps }: TextFie
         style={[styles.input, !inputProps.multiline && styles.singleLine]}
         {...inputProps}
       />
-      {hasError && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="red">
-          {errorText}
-        </AppText>
-      )}
+      {hasError && <ErrorText text={errorText} />}
       {!hasError && helpText !== undefined && (
         <AppText variant="secondary" color="neutral">
           {helpText}
