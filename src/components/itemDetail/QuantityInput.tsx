@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { TEXT_VARIANTS } from '../../constants/theme';
 import type { Quantity } from '../../domain/quantity';
 import { hasOperator } from '../../domain/quantityInput';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { AppText } from '../ui/AppText';
 import { getFigureVariant } from './figureVariant';
 
@@ -29,8 +30,9 @@ export function QuantityInput({ text, quantity, caption, onChangeText, onSubmit 
   const styles = useStyles();
   const figureText = useFormatters().formatQuantity(quantity);
   const isSum = hasOperator(text);
-  // A lineHeight misaligns the text of a single-line TextInput on iOS.
+  // A lineHeight misaligns the text of a TextInput on iOS.
   const { fontFamily, fontSize } = TEXT_VARIANTS[isSum ? 'body' : getFigureVariant(text || figureText)];
+  useVoiceOverAnnouncement(text === '' || quantity === null ? null : figureText);
   return (
     <>
       {isSum && (
@@ -40,21 +42,27 @@ export function QuantityInput({ text, quantity, caption, onChangeText, onSubmit 
           </AppText>
         </View>
       )}
-      <TextInput
-        aria-label={t('itemDetail.quantityLabel')}
-        autoFocus
-        autoCorrect={false}
-        inputMode="none"
-        submitBehavior="submit"
-        maxFontSizeMultiplier={isSum ? 1.5 : 1}
-        placeholder={figureText}
-        placeholderTextColor={quantity === null ? colors.textSecondary : colors.text}
-        selectionColor={colors.primary}
-        value={text}
-        onChangeText={onChangeText}
-        onSubmitEditing={onSubmit}
-        style={[styles.input, isSum ? styles.caption : styles.figure, { fontFamily, fontSize }]}
-      />
+      <View style={!isSum && styles.figure}>
+        <TextInput
+          aria-label={t('itemDetail.quantityLabel')}
+          autoFocus
+          autoCorrect={false}
+          inputMode="none"
+          // iOS recycles native inputs, and one whose `multiline` changes shows the keyboard again.
+          // The value therefore equals that of HandheldInput, the other input without a keyboard.
+          multiline={Platform.OS === 'ios'}
+          scrollEnabled={false}
+          submitBehavior="submit"
+          maxFontSizeMultiplier={isSum ? 1.5 : 1}
+          placeholder={figureText}
+          placeholderTextColor={quantity === null ? colors.textSecondary : colors.text}
+          selectionColor={colors.primary}
+          value={text}
+          onChangeText={onChangeText}
+          onSubmitEditing={onSubmit}
+          style={[styles.input, isSum && styles.caption, { fontFamily, fontSize }]}
+        />
+      </View>
       {!isSum && (
         <AppText variant="secondary" numberOfLines={1} style={styles.caption}>
           {caption}
@@ -66,6 +74,6 @@ export function QuantityInput({ text, quantity, caption, onChangeText, onSubmit 
 
 const useStyles = createStylesHook(({ colors }) => ({
   input: { padding: 0, includeFontPadding: false, outlineStyle: 'solid', outlineWidth: 0, color: colors.text },
-  figure: { height: 56, justifyContent: 'center' },
+  figure: { minHeight: 56, justifyContent: 'center' },
   caption: { minHeight: 20, color: colors.textSecondary },
 }));
