@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { ModalPortal } from './ModalPortal';
+
+const MAX_WIDTH = 420;
 
 interface AppDialogProps {
   title: string;
@@ -18,9 +22,20 @@ interface AppDialogProps {
 /** A modal dialog. It is open while it is mounted. */
 export function AppDialog({ title, message, children, onDismiss }: AppDialogProps): ReactElement {
   const styles = useStyles();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  // On iOS, Paper splits the style over two nested views, so a percentage or a maxWidth would not size the dialog.
+  const size = {
+    width: Math.min(frame.width - 2 * SPACING.screen, MAX_WIDTH),
+    maxHeight: frame.height - insets.top - insets.bottom - 2 * SPACING.screen,
+  };
+
+  // The keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Portal>
-      <Dialog visible dismissable={onDismiss !== undefined} onDismiss={onDismiss} style={styles.dialog}>
+    <ModalPortal title={title}>
+      <Dialog visible dismissable={onDismiss !== undefined} onDismiss={onDismiss} style={[styles.dialog, size]}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
@@ -37,17 +52,15 @@ export function AppDialog({ title, message, children, onDismiss }: AppDialogProp
           {children}
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   dialog: {
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '90%',
     alignSelf: 'center',
     marginHorizontal: 0,
+    marginVertical: 0,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },

@@ -1,18 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { useBottomInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalPortal } from './ModalPortal';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
   title: string;
@@ -29,18 +31,20 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper splits the style over two nested views, so a maxWidth would align the sheet to the left.
+  const width = Math.min(useSafeAreaFrame().width, SIZES.maxContentWidth);
   return (
-    <Portal>
+    <ModalPortal title={props.title}>
       <Modal
         visible
         onDismiss={props.onClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={{ width }}
       >
         <SheetPanel {...props} />
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -49,8 +53,7 @@ function SheetPanel({ title, subtitle, children, footer, hasOwnScrolling = false
   const styles = useStyles();
   const { dragGesture, animatedStyle } = useSheetMotion(onClose);
   const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - SPACING.xl;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const paddingBottom = Math.max(useBottomInset(), keyboardHeight + SPACING.md);
+  const paddingBottom = Math.max(useBottomInset(), useKeyboardHeight() + SPACING.md);
   return (
     <Animated.View
       style={[styles.panel, { maxHeight, paddingBottom }, hasOwnScrolling && { height: maxHeight }, animatedStyle]}
@@ -76,9 +79,7 @@ function SheetPanel({ title, subtitle, children, footer, hasOwnScrolling = false
       {hasOwnScrolling ? (
         <View style={[styles.content, styles.listContent]}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
       )}
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
@@ -87,7 +88,6 @@ function SheetPanel({ title, subtitle, children, footer, hasOwnScrolling = false
 
 const useStyles = createStylesHook(({ colors }) => ({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
-  container: { width: '100%', maxWidth: SIZES.maxContentWidth, shadowOpacity: 0, elevation: 0 },
   panel: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
