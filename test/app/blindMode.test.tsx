@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { toUnitCost } from '../../src/domain/money';
 import { findSessionHeader, listCardLabels, listItemNames, listLabels } from '../support/dashboard';
 import { ONE_ITEM_PER_STATUS } from '../support/itemSeeds';
+import { queryAllByTextOrLabel } from '../support/queries';
 import { pressButton, pressControl, renderApp } from '../support/renderApp';
 
 function renderBlindSession() {
@@ -71,9 +72,7 @@ describe('the Dashboard of a blind session', () => {
     await renderBlindSession();
     await listItemNames();
 
-    const revealingText = /variance|expected|100|\$/i;
-    expect(screen.queryByText(revealingText)).toBeNull();
-    expect(screen.queryByLabelText(revealingText)).toBeNull();
+    expect(queryAllByTextOrLabel(/variance|expected|100|\$/i)).toEqual([]);
   });
 
   it('shows the results after Finish', async () => {

@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { updateSession } from '../../src/database/sessions';
 import { toQuantity } from '../../src/domain/quantity';
 import { createReport } from '../../src/services/reports/createReport';
+import { queryAllByTextOrLabel } from '../support/queries';
 import { launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 import { createTestSession } from '../support/testSession';
 
 const ITEMS = [{ expectedQty: toQuantity(737), countedQty: toQuantity(400) }];
 // The expected quantity, the difference and the percentage.
-const HIDDEN_FIGURES = /737|337|45\.7/;
+const HIDDEN_VALUE_PATTERN = /737|337|45\.7/;
 
 async function openBlindReports() {
   const context = await renderApp({ subscription: 'active', items: ITEMS, session: { countMode: 'blind' } });
@@ -38,7 +39,7 @@ describe('reports in a blind count', () => {
     await pressButton('Preview and share');
 
     expect(await screen.findByText('400')).toBeOnTheScreen();
-    expect([...screen.queryAllByText(HIDDEN_FIGURES), ...screen.queryAllByLabelText(HIDDEN_FIGURES)]).toEqual([]);
+    expect(queryAllByTextOrLabel(HIDDEN_VALUE_PATTERN)).toEqual([]);
   });
 
   it('share a complete backup', async () => {

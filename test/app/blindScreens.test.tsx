@@ -6,6 +6,7 @@ import { findItemRow, openItem, pressKeys } from '../support/counting';
 import { openHistory, openSessionsSheet } from '../support/dashboard';
 import { importFromMenu } from '../support/importing';
 import { buildItemSeed } from '../support/itemSeeds';
+import { queryAllByTextOrLabel } from '../support/queries';
 import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
 import { openScanner } from '../support/scanner';
 import type { TestContext } from '../support/testSession';
@@ -16,7 +17,7 @@ const ITEMS = [
 ];
 
 // Matches the expected quantity, every difference and value that these tests produce, their percentage and severity.
-const REVEALING_TEXT = /7,?3\d\d|99\.\d%|critical/i;
+const HIDDEN_VALUE_PATTERN = /7,?3\d\d|99\.\d%|critical/i;
 
 const SCREEN_OPENERS: Record<string, (context: TestContext) => Promise<unknown>> = {
   Dashboard: () => screen.findByText('Sea salt'),
@@ -50,12 +51,9 @@ function getAppOptions(countMode: CountMode) {
 }
 
 /** Searches texts and accessibility labels, including those of covered screens. */
-async function countRevealingElements() {
+async function countHiddenValueMatches() {
   await flushUpdates();
-  const options = { includeHiddenElements: true };
-  return (
-    screen.queryAllByText(REVEALING_TEXT, options).length + screen.queryAllByLabelText(REVEALING_TEXT, options).length
-  );
+  return queryAllByTextOrLabel(HIDDEN_VALUE_PATTERN, { includeHiddenElements: true }).length;
 }
 
 describe('a standard session', () => {
@@ -64,7 +62,7 @@ describe('a standard session', () => {
 
     await openItem('Olive oil');
 
-    expect(await countRevealingElements()).toBeGreaterThan(0);
+    expect(await countHiddenValueMatches()).toBeGreaterThan(0);
   });
 });
 
@@ -74,7 +72,7 @@ describe('a blind session', () => {
 
     await openScreen(context);
 
-    expect(await countRevealingElements()).toBe(0);
+    expect(await countHiddenValueMatches()).toBe(0);
   });
 
   it('reveals no expected quantity after a scan', async () => {
@@ -83,6 +81,6 @@ describe('a blind session', () => {
     await scanWithCamera('SKU-1');
 
     await screen.findByRole('button', { name: /^Undo/ });
-    expect(await countRevealingElements()).toBe(0);
+    expect(await countHiddenValueMatches()).toBe(0);
   });
 });

@@ -4,7 +4,7 @@ import { toQuantity } from '../../src/domain/quantity';
 import * as statusBadgeModule from '../../src/hooks/items/useStatusBadge';
 import { registerCleanup } from '../support/cleanup';
 import { countItem, findItemRow, listRowNames, searchItems } from '../support/counting';
-import { openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { openTab, pressButton, pressControl, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { expireSubscription } from '../support/subscription';
 
 const ITEMS = [
@@ -15,7 +15,7 @@ const ITEMS = [
 ];
 const ALL_NAMES = ITEMS.map(({ name }) => name);
 
-async function openCountList(options: Parameters<typeof renderApp>[0] = {}) {
+async function openCountList(options: RenderAppOptions = {}) {
   const context = await renderApp({ items: ITEMS, ...options });
   await openTab('Count');
   await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());

@@ -4,10 +4,10 @@ import { findActiveSessionId } from '../../src/database/sessions';
 import { openDatabase } from '../../src/services/startup/openDatabase';
 import { useErpSyncStore } from '../../src/store/erpSyncStore';
 import { registerCleanup } from '../support/cleanup';
-import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
+import { flushUpdates, openTab, pressButton, renderApp, type RenderAppOptions } from '../support/renderApp';
 import type { TestDependencies } from '../support/testDependencies';
 
-async function openConfirmation(options?: Parameters<typeof renderApp>[0]) {
+async function openConfirmation(options?: RenderAppOptions) {
   const context = await renderApp({ items: [{ sku: 'BX-100' }], ...options });
   // Deletion requires every connection to be closed.
   await context.database.close();

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { openItem, pressKeys } from '../support/counting';
 import { launchSyncScreen, pressSyncButton } from '../support/erpScreens';
 import { createConflict, createErpSession, type ErpSessionOptions } from '../support/erpSession';
+import { queryAllByTextOrLabel } from '../support/queries';
 import { launchApp, pressButton, pressControl } from '../support/renderApp';
 
 async function openReview(options?: ErpSessionOptions) {
@@ -77,8 +78,7 @@ describe('ERP Sync in a blind count', () => {
 
     const quantityPattern = /4,321|4,317|Odoo will show/;
     expect(screen.getByText('When did the stock move?')).toBeOnTheScreen();
-    expect(screen.queryAllByText(quantityPattern, { includeHiddenElements: true })).toEqual([]);
-    expect(screen.queryAllByLabelText(quantityPattern, { includeHiddenElements: true })).toEqual([]);
+    expect(queryAllByTextOrLabel(quantityPattern, { includeHiddenElements: true })).toEqual([]);
   });
 
   it('confirms Apply without the number of stock changes', async () => {

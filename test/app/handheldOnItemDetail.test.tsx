@@ -1,16 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { toQuantity } from '../../src/domain/quantity';
-import { openItem } from '../support/counting';
-import { enterText, flushUpdates, pressButton, renderApp } from '../support/renderApp';
+import { openItem, pressEnterKey } from '../support/counting';
+import { enterText, pressButton, renderApp } from '../support/renderApp';
 import { getStoredItem } from '../support/testSession';
 
 async function scanIntoItemDetail(code: string) {
   const context = await renderApp({ items: [{}, { sku: '204' }, { barcode: '305' }] });
   await openItem('Product 1');
   await enterText('Counted quantity', code);
-  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
-  await flushUpdates();
+  await pressEnterKey();
   return { readCountedQty: async () => (await getStoredItem(context, 'SKU-1')).countedQty };
 }
 

@@ -3,14 +3,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ItemSeed } from '../../dev/seedSession';
 import { toQuantity } from '../../src/domain/quantity';
 import { saveCountedQuantity } from '../../src/services/counting/saveCountedQuantity';
-import { findItemRow, openItem, pressKeys } from '../support/counting';
-import { enterText, flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
+import { findItemRow, openItem, pressEnterKey, pressKeys } from '../support/counting';
+import { queryAllByTextOrLabel } from '../support/queries';
+import { enterText, flushUpdates, openTab, pressButton, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { GERMAN_LOCALE } from '../support/testDependencies';
 import { getStoredItem } from '../support/testSession';
 
 const COUNTED_6 = { countedQty: toQuantity(6) };
 
-async function openOliveOil(item: Partial<ItemSeed> = {}, options: Parameters<typeof renderApp>[0] = {}) {
+async function openOliveOil(item: Partial<ItemSeed> = {}, options: RenderAppOptions = {}) {
   const context = await renderApp({ items: [{ name: 'Olive oil', expectedQty: toQuantity(50), ...item }], ...options });
   await openItem('Olive oil');
   await screen.findByRole('heading', { name: 'Olive oil' });
@@ -48,8 +49,7 @@ describe('entering a count', () => {
     const { readCountedQty } = await openOliveOil();
     await enterText('Counted quantity', '1,5');
 
-    fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
-    await flushUpdates();
+    await pressEnterKey();
 
     expect(await readCountedQty()).toBe(toQuantity(1.5));
   });
@@ -117,8 +117,7 @@ describe('typing 24 after an earlier 6', () => {
     const { readCountedQty } = await openOliveOil(COUNTED_6);
     await pressKeys('24');
 
-    fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
-    await flushUpdates();
+    await pressEnterKey();
 
     expect(await readCountedQty()).toBe(toQuantity(6));
   });
@@ -153,8 +152,7 @@ it("does not save a handheld scanner's code and Enter on an item that was opened
   await pressButton(/^Product 1/);
   await enterText('Counted quantity', '1001');
 
-  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
-  await flushUpdates();
+  await pressEnterKey();
 
   expect((await getStoredItem(context, 'SKU-1')).countedQty).toBeNull();
 });
@@ -253,10 +251,10 @@ describe('session restrictions', () => {
   });
 
   it('reveals nothing about the expected quantity in a blind count', async () => {
-    const revealingPattern = /50|44|%|expected|critical|reason|damaged/i;
+    const hiddenValuePattern = /50|44|%|expected|critical|reason|damaged/i;
 
     await openOliveOil({ ...COUNTED_6, varianceReason: 'damaged' }, { session: { countMode: 'blind' } });
 
-    expect([...screen.queryAllByText(revealingPattern), ...screen.queryAllByLabelText(revealingPattern)]).toEqual([]);
+    expect(queryAllByTextOrLabel(hiddenValuePattern)).toEqual([]);
   });
 });

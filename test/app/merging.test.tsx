@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { toQuantity } from '../../src/domain/quantity';
 import { importFromMenu } from '../support/importing';
+import { queryAllByTextOrLabel } from '../support/queries';
 import { pressButton, pressControl, renderApp } from '../support/renderApp';
 import { getStoredItem, type TestSessionFields } from '../support/testSession';
 
@@ -44,7 +45,6 @@ describe('merging a file into a session', () => {
 
     await pressControl(role, name);
 
-    expect(screen.queryAllByText(FILE_QUANTITY_PATTERN)).toEqual([]);
-    expect(screen.queryAllByLabelText(FILE_QUANTITY_PATTERN)).toEqual([]);
+    expect(queryAllByTextOrLabel(FILE_QUANTITY_PATTERN)).toEqual([]);
   });
 });

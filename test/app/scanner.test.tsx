@@ -4,6 +4,8 @@ import { DARK_THEME } from '../../src/constants/theme';
 import { listCountEvents } from '../../src/database/countEvents';
 import { toQuantity } from '../../src/domain/quantity';
 import { SCAN_ABSENCE_TIMEOUT_MS } from '../../src/domain/visibilityTracker';
+import { pressEnterKey } from '../support/counting';
+import { queryAllByTextOrLabel } from '../support/queries';
 import { advanceTimers, enterText, flushUpdates, pressButton } from '../support/renderApp';
 import { HANDHELD_INPUT_LABEL, openScanner } from '../support/scanner';
 import { expireSubscription } from '../support/subscription';
@@ -83,8 +85,7 @@ describe('the compact form', () => {
     await scanWithCamera(EAN_13);
 
     expect(screen.getByText('Added 1')).toBeOnTheScreen();
-    expect(screen.queryByText(/730|729|%|expected/)).toBeNull();
-    expect(screen.queryByLabelText(/730|729|%|expected/)).toBeNull();
+    expect(queryAllByTextOrLabel(/730|729|%|expected/)).toEqual([]);
   });
 });
 
@@ -107,8 +108,7 @@ describe('rapid mode off', () => {
     await scanWithHandheld('1001');
 
     await enterText('Counted quantity', '1001');
-    fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
-    await flushUpdates();
+    await pressEnterKey();
 
     expect(await getCountedUnits('1001')).toBeNull();
   });

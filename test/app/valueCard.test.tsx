@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { toUnitCost } from '../../src/domain/money';
 import { toQuantity } from '../../src/domain/quantity';
 import { countItem } from '../support/counting';
-import { enterText, flushUpdates, openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  type RenderAppOptions,
+} from '../support/renderApp';
 
 const ITEMS = [
   { countedQty: toQuantity(7), unitCost: toUnitCost(8.4) },
@@ -62,7 +70,7 @@ describe("the Dashboard's value card", () => {
     expect(screen.queryByRole('button', { name: 'Currency: USD' })).toBeNull();
   });
 
-  it.each<[string, Parameters<typeof renderApp>[0]]>([
+  it.each<[string, RenderAppOptions]>([
     ['without costs', { subscription: 'active', items: [{ countedQty: 0 }] }],
     ['in a blind count', { subscription: 'active', items: ITEMS, session: { countMode: 'blind' } }],
     ['for a free user', { items: ITEMS }],

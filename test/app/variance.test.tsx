@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { toUnitCost } from '../../src/domain/money';
 import { MAX_QUANTITY, toQuantity } from '../../src/domain/quantity';
 import { pressKeys } from '../support/counting';
-import { openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { openTab, pressButton, pressControl, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { listDisplayedSkus } from '../support/reports';
 
 const PENCILS = { expectedQty: toQuantity(2), countedQty: toQuantity(1), unitCost: toUnitCost(0.3) };
 const LAPTOPS = { expectedQty: toQuantity(100), countedQty: toQuantity(96), unitCost: toUnitCost(900) };
 const MONITORS = { expectedQty: toQuantity(10), countedQty: toQuantity(11), unitCost: toUnitCost(150) };
 
-async function openVariance(options: Parameters<typeof renderApp>[0]) {
+async function openVariance(options: RenderAppOptions) {
   await renderApp(options);
   await openTab('Reports');
   await pressButton(/^Variance table/);

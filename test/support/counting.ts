@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton } from './renderApp';
+import { sortByCellIndex } from './queries';
+import { enterText, flushUpdates, openTab, pressButton } from './renderApp';
 
 const KEY_LABELS: Record<string, string> = { '×': 'Times', '+': 'Plus', '.': 'Decimal point' };
 
@@ -32,6 +33,11 @@ export async function pressKeys(keys: string) {
   for (const key of keys) await pressButton(KEY_LABELS[key] ?? key);
 }
 
+export async function pressEnterKey() {
+  fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
+  await flushUpdates();
+}
+
 /** Counts a pending item with the keypad, and ends on the Count list. */
 export async function countItem(itemName: string, keys: string) {
   await openItem(itemName);
@@ -39,23 +45,10 @@ export async function countItem(itemName: string, keys: string) {
   await pressButton('Save');
 }
 
-interface RenderedElement {
-  props: { index?: number; accessibilityLabel?: string };
-  parent: RenderedElement | null;
-}
-
-/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
-function getCellIndex(element: RenderedElement | null): number {
-  if (!element) throw new Error('No ancestor of the row has the index prop of a FlashList cell');
-  return element.props.index ?? getCellIndex(element.parent);
-}
-
 /** Returns the names of the rendered rows in list order, for items whose SKU starts with "SKU-". */
 export function listRowNames() {
-  const rows: RenderedElement[] = screen.queryAllByLabelText(/, SKU-/);
-  return rows
-    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
-    .map((row) => row.props.accessibilityLabel?.split(',')[0]);
+  const rows = sortByCellIndex(screen.queryAllByLabelText(/, SKU-/));
+  return rows.map(({ props }) => String(props.accessibilityLabel).split(',')[0]);
 }
 
 export async function findSeverityDot(itemName: string) {

@@ -12,7 +12,7 @@ import { addTestSession, createTestContext, type TestSessionFields } from './tes
 // Only a failing query waits this long. A passing one can take several seconds on a busy machine.
 configure({ asyncUtilTimeout: 60_000 });
 
-interface RenderAppOptions extends TestDeviceOptions {
+export interface RenderAppOptions extends TestDeviceOptions {
   /** With `items`, the app starts with a session that holds them. */
   items?: Partial<ItemSeed>[];
   session?: TestSessionFields;

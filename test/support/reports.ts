@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { sortByCellIndex } from './queries';
 import { flushUpdates, openTab, pressButton, pressControl } from './renderApp';
 import type { TestDependencies } from './testDependencies';
 
@@ -36,14 +36,5 @@ export async function shareReport(
 /** The SKUs of the table on screen, from top to bottom. */
 export async function listDisplayedSkus() {
   const skuElements = await screen.findAllByText(/^SKU-\d+$/);
-  return skuElements
-    .sort((first, second) => getCellOffset(first) - getCellOffset(second))
-    .map(({ children }) => children[0]);
-}
-
-/** FlashList moves a row by changing the `top` of its cell, and keeps the order of the elements. */
-function getCellOffset(element: typeof screen.root | null): number {
-  if (!element) return 0;
-  const top = StyleSheet.flatten(element.props.style as StyleProp<ViewStyle>)?.top;
-  return typeof top === 'number' ? top : getCellOffset(element.parent);
+  return sortByCellIndex(skuElements).map(({ children }) => children[0]);
 }

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { toUnits } from '../../src/domain/quantity';
 import type { CameraPermission } from '../../src/platform/camera/types';
-import { flushUpdates, openTab, pressButton, renderApp } from './renderApp';
+import { flushUpdates, openTab, pressButton, renderApp, type RenderAppOptions } from './renderApp';
 import { getStoredItem } from './testSession';
 
 export const HANDHELD_INPUT_LABEL = 'Handheld scanner input';
 
-type ScannerOptions = Parameters<typeof renderApp>[0] & { permission?: CameraPermission };
+type ScannerOptions = RenderAppOptions & { permission?: CameraPermission };
 
 /** Opens the Scanner for a premium user. Rapid mode is on unless `settings` turns it off. */
 export async function openScanner({ permission = 'granted', ...appOptions }: ScannerOptions) {
