@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/time';
 import { changeAppState } from '../support/appState';
+import { createDeferred } from '../support/deferred';
 import { advanceTimers, openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { expireSubscription } from '../support/subscription';
 
@@ -86,14 +87,14 @@ describe('a premium screen that is open when the subscription lapses', () => {
 describe('the entitlement refresh', () => {
   it('does not delay the first screen', async () => {
     const context = await renderApp({ subscription: 'active' });
-    let rejectRequest: (error: Error) => void;
-    context.billing.getEntitlement = () => new Promise((_resolve, reject) => (rejectRequest = reject));
+    const request = createDeferred<never>();
+    context.billing.getEntitlement = () => request.promise;
 
     await restartApp(context);
     await openTab('Settings');
 
     expect(screen.getByText(/^Paid until/)).toBeOnTheScreen();
-    await act(async () => rejectRequest(new Error('The store is unreachable')));
+    await act(async () => request.reject(new Error('The store is unreachable')));
   });
 
   it('keeps premium when the store reports an expiry within the last 3 days', async () => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { appendItems } from '../../src/services/items/appendItems';
 import { REFUSAL_MESSAGE } from '../fakeOdoo/switches';
 import { openItem } from '../support/counting';
+import { createDeferred } from '../support/deferred';
 import { launchSyncScreen, openSyncScreen, pressSyncButton } from '../support/erpScreens';
 import { createErpSession } from '../support/erpSession';
 import { launchApp, pressButton, pressControl, restartApp } from '../support/renderApp';
@@ -32,8 +33,7 @@ async function restartWithQueuedApply() {
 /** Starts an upload of two drafts whose first response waits for `releaseResponse`. */
 async function startBlockedUpload() {
   const erp = await createErpSession({ counts: [7, 8] });
-  let releaseResponse = () => {};
-  const release = new Promise<void>((resolve) => (releaseResponse = resolve));
+  const { promise: release, resolve: releaseResponse } = createDeferred();
   erp.runDuringNextWrite(() => release);
   await launchSyncScreen(erp.context);
   await pressButton('Upload 2 counts as draft');

@@ -5,6 +5,7 @@ import { getSessionTotals } from '../../src/database/totals';
 import type { DatabaseOpener } from '../../src/platform/database/types';
 import { countItem } from '../support/counting';
 import { findSessionHeader, listCardLabels } from '../support/dashboard';
+import { createDeferred } from '../support/deferred';
 import { buildItemSeed, ONE_ITEM_PER_STATUS } from '../support/itemSeeds';
 import { flushUpdates, launchApp, openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { createTestSession } from '../support/testSession';
@@ -13,8 +14,7 @@ const MATCHING_ITEM = buildItemSeed('Green item', 10, 10);
 
 /** Delays the read of every item page after the first until `resumeReads` is called. */
 function pauseAfterFirstPage(opener: DatabaseOpener) {
-  let resumeReads = () => {};
-  const resumed = new Promise<void>((resolve) => (resumeReads = resolve));
+  const { promise: resumed, resolve: resumeReads } = createDeferred();
   const databaseOpener: DatabaseOpener = {
     ...opener,
     async openConnection(hexKey) {

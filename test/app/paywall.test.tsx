@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { SubscriptionStatus } from '../../src/domain/entitlement';
 import { AppError } from '../../src/domain/errors';
+import { createDeferred } from '../support/deferred';
 import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
 import type { TestDependencies, TestDeviceOptions } from '../support/testDependencies';
 
@@ -17,10 +18,10 @@ async function openPaywall(buttonName: string | RegExp, options?: TestDeviceOpti
 
 /** Makes purchases wait, and returns the function that completes them. */
 function deferPurchase({ billing }: TestDependencies) {
-  let resolvePurchase: (status: SubscriptionStatus) => void;
-  billing.purchase = () => new Promise((resolve) => (resolvePurchase = resolve));
+  const purchase = createDeferred<SubscriptionStatus>();
+  billing.purchase = () => purchase.promise;
   return async () => {
-    await act(async () => resolvePurchase({ premium: true, expiresAt: null }));
+    await act(async () => purchase.resolve({ premium: true, expiresAt: null }));
     await flushUpdates();
   };
 }
