@@ -3,11 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/renderApp';
 import { openScanner } from '../support/scanner';
 
-it.each(['denied', 'blocked'] as const)('explains a %s camera and links to the system settings', async (permission) => {
-  const { context } = await openScanner({ items: [{}], permission });
-  expect(screen.getByText(/ShelfTally needs the camera to read barcodes/)).toBeOnTheScreen();
+describe.each(['denied', 'blocked'] as const)('acceptance check 9: camera with permission=%s', (permission) => {
+  it('shows why the camera is needed', async () => {
+    await openScanner({ items: [{}], permission });
 
-  await pressButton('Open settings');
+    expect(screen.getByText(/ShelfTally needs the camera to read barcodes/)).toBeOnTheScreen();
+  });
 
-  expect(context.linkOpener.openSystemSettings).toHaveBeenCalledTimes(1);
+  it('links to the system settings', async () => {
+    const { context } = await openScanner({ items: [{}], permission });
+
+    await pressButton('Open settings');
+
+    expect(context.linkOpener.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
 });

@@ -11,29 +11,43 @@ async function launchConnectionScreen(dependencies: AppDependencies) {
   await pressButton(/^ERP connection/);
 }
 
+async function submitUnknownDatabase() {
+  const { context, credentials } = await createErpDevice();
+  await launchConnectionScreen(context);
+  await submitConnectionForm({ ...credentials, database: 'mistyped' });
+  return credentials;
+}
+
 describe('ERP Connection', () => {
-  it('reports the version and that the user may not apply', async () => {
+  it.each([
+    ['the server version', 'Connected to Odoo 17'],
+    ['a missing permission to apply', /Applying needs the Inventory “Administrator” right/],
+  ])('shows %s after a connection test', async (_description, expectedText) => {
     const { context, credentials } = await createErpDevice({ majorVersion: 17, login: 'counter' });
     await launchConnectionScreen(context);
 
     await submitConnectionForm(credentials);
 
-    expect(await screen.findByText('Connected to Odoo 17')).toBeOnTheScreen();
-    expect(screen.getByText(/Applying needs the Inventory “Administrator” right/)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('accepts a pasted browser address and a key with surrounding spaces', async () => {
+  it('normalizes a URL that was copied from a browser', async () => {
     const { context, credentials } = await createErpDevice();
     await launchConnectionScreen(context);
 
-    await submitConnectionForm({
-      ...credentials,
-      url: `${credentials.url}/odoo/inventory?debug=1`,
-      apiKey: ` ${credentials.apiKey} `,
-    });
-    await screen.findByRole('button', { name: 'Done' });
+    await submitConnectionForm({ ...credentials, url: `${credentials.url}/odoo/inventory?debug=1` });
 
+    await screen.findByRole('button', { name: 'Done' });
     expect(screen.getByLabelText('Server address')).toHaveDisplayValue(credentials.url);
+  });
+
+  it('trims the API key', async () => {
+    const { context, credentials } = await createErpDevice();
+    await launchConnectionScreen(context);
+
+    await submitConnectionForm({ ...credentials, apiKey: ` ${credentials.apiKey} ` });
+
+    expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
   it('refuses an http address', async () => {
@@ -45,14 +59,17 @@ describe('ERP Connection', () => {
     expect(await screen.findByText(/Use an https:\/\/ address/)).toBeOnTheScreen();
   });
 
-  it('names the cause of a failed test and keeps the typed text', async () => {
-    const { context, credentials } = await createErpDevice();
-    await launchConnectionScreen(context);
-
-    await submitConnectionForm({ ...credentials, database: 'mistyped' });
+  it('shows the error of a failed connection test', async () => {
+    await submitUnknownDatabase();
 
     expect(await screen.findByText(/no database with that name/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('API key')).toHaveDisplayValue(credentials.apiKey);
+  });
+
+  it('keeps the typed API key after a failed connection test', async () => {
+    const { apiKey } = await submitUnknownDatabase();
+
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText('API key')).toHaveDisplayValue(apiKey);
   });
 
   it('never shows the saved key', async () => {

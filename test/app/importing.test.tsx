@@ -125,13 +125,25 @@ describe('importing a product list', () => {
     expect(shareSheet.sharedFiles[0]?.content.toString()).toContain('sku,name,expected_qty');
   });
 
-  it('reports a full disk and stores nothing', async () => {
-    const context = await openPreview('grocery.csv');
-    context.databaseFaults.failingSql = 'INSERT INTO items';
+  describe('on a full disk', () => {
+    async function confirmFailingImport() {
+      const context = await openPreview('grocery.csv');
+      context.databaseFaults.failingSql = 'INSERT INTO items';
+      await pressButton(/^Import 9 items/);
+      return context;
+    }
 
-    await pressButton(/^Import 9 items/);
+    it('shows the storage error', async () => {
+      await confirmFailingImport();
 
-    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
-    expect(await findActiveSessionId(context.database)).toBeNull();
+      expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    });
+
+    it('stores no session', async () => {
+      const { database } = await confirmFailingImport();
+
+      await screen.findByRole('button', { name: 'Dismiss message' });
+      expect(await findActiveSessionId(database)).toBeNull();
+    });
   });
 });

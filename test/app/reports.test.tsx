@@ -39,14 +39,20 @@ describe('making a report', () => {
     expect(await listDisplayedSkus()).toEqual(CRITICAL_SKUS);
   });
 
-  it('makes no report for a filter that matches nothing, and says so', async () => {
-    await renderApp({ items: [{ countedQty: toQuantity(10) }] });
-    await openTab('Reports');
+  describe('with a filter that matches no item', () => {
+    beforeEach(async () => {
+      await renderApp({ items: [{ countedQty: toQuantity(10) }] });
+      await openTab('Reports');
+      await pressButton('Pending, 0');
+    });
 
-    await pressButton('Pending, 0');
+    it('shows a notice', () => {
+      expect(screen.getByText(/^No items match/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/^No items match/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Preview and share' })).toBeDisabled();
+    it('disables the preview', () => {
+      expect(screen.getByRole('button', { name: 'Preview and share' })).toBeDisabled();
+    });
   });
 
   it('returns to the preview on Cancel', async () => {

@@ -51,10 +51,17 @@ describe('the camera', () => {
     expect(context.camera.state.preview).toBeNull();
   });
 
-  it('can be retried after it fails to start', async () => {
+  it('shows an error when it fails to start', async () => {
+    const { context } = await openScanner({ items });
+
+    act(() => context.camera.state.preview?.onError());
+
+    expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
+  });
+
+  it('restarts on Retry after a failure', async () => {
     const { context } = await openScanner({ items });
     act(() => context.camera.state.preview?.onError());
-    expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
 
     await pressButton('Retry');
 
