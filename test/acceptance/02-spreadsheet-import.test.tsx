@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { importFirstFile } from '../support/importing';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
 
-describe('a free user imports a CSV of 10 rows, one without a SKU', () => {
+describe('acceptance check 2: a free user imports a CSV of 10 rows, one without a SKU', () => {
   it('shows 1 error in the preview', async () => {
     await importFirstFile(await renderApp(), 'grocery.csv');
 

@@ -5,7 +5,7 @@ import { toQuantity } from '../../src/domain/quantity';
 import { countItem, findSeverityDot } from '../support/counting';
 import { openTab, renderApp } from '../support/renderApp';
 
-describe('counting 38 of an expected 50', () => {
+describe('acceptance check 4: counting 38 of an expected 50', () => {
   beforeEach(async () => {
     await renderApp({ items: [{ name: 'Olive oil', expectedQty: toQuantity(50) }] });
     await screen.findByRole('button', { name: 'Critical: 0' });

@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { queryItemRow, searchItems } from '../support/counting';
 import { openTab, renderApp } from '../support/renderApp';
 
-it('lists the item with SKU "BX-100" for the search "bx-1"', async () => {
+it('acceptance check 6: lists the item with SKU "BX-100" for the search "bx-1"', async () => {
   await renderApp({
     items: [
       { sku: 'BX-200', name: 'Large box' },

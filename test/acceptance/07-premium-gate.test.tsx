@@ -14,7 +14,7 @@ async function pressPdfFormatAsFreeUser() {
   await pressControl('radio', 'PDF');
 }
 
-describe('premium gate', () => {
+describe('acceptance check 7: premium gate', () => {
   it('opens the Paywall from the scanner button', async () => {
     await pressScannerAsFreeUser();
 

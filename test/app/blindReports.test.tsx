@@ -25,7 +25,7 @@ describe('reports in a blind count', () => {
     expect(screen.queryAllByText(/PDF|Variance|Critical|Matching/)).toEqual([]);
   });
 
-  it('say that the backup includes expected quantities', async () => {
+  it('warn that the backup includes expected quantities', async () => {
     await openBlindReports();
 
     await pressButton('Preview and share');

@@ -57,7 +57,7 @@ async function countHiddenValueMatches() {
 }
 
 describe('a standard session', () => {
-  it('shows the text that the blind tests search for', async () => {
+  it('renders text that matches HIDDEN_VALUE_PATTERN', async () => {
     await renderApp(getAppOptions('standard'));
 
     await openItem('Olive oil');
@@ -67,7 +67,7 @@ describe('a standard session', () => {
 });
 
 describe('a blind session', () => {
-  it.each(Object.entries(SCREEN_OPENERS))('reveals no expected quantity on the %s', async (_screenName, openScreen) => {
+  it.each(Object.entries(SCREEN_OPENERS))('renders no expected quantity on the %s', async (_screenName, openScreen) => {
     const context = await renderApp(getAppOptions('blind'));
 
     await openScreen(context);
@@ -75,7 +75,7 @@ describe('a blind session', () => {
     expect(await countHiddenValueMatches()).toBe(0);
   });
 
-  it('reveals no expected quantity after a scan', async () => {
+  it('renders no expected quantity after a scan', async () => {
     const { scanWithCamera } = await openScanner(getAppOptions('blind'));
 
     await scanWithCamera('SKU-1');

@@ -8,16 +8,16 @@ import { createTestSession, getStoredItem } from '../support/testSession';
 
 const MENU_ENTRY = 'Combine counts from another phone';
 
-/** Both phones counted SKU-1, and only the other phone counted SKU-2. */
+/** Both devices counted SKU-1, and only the other device counted SKU-2. */
 async function openReviewList() {
-  const otherPhone = await createTestSession([{ countedQty: toQuantity(6) }, { countedQty: toQuantity(9) }]);
-  const text = await buildCsv(otherPhone.context, otherPhone.sessionId, 'all');
+  const otherDevice = await createTestSession([{ countedQty: toQuantity(6) }, { countedQty: toQuantity(9) }]);
+  const text = await buildCsv(otherDevice.context, otherDevice.sessionId, 'all');
   const context = await renderApp({ items: [{ countedQty: toQuantity(4) }, {}] });
   await importFromMenu(context, MENU_ENTRY, text);
   return { context, text };
 }
 
-describe('combining counts from another phone', () => {
+describe('combining counts from another device', () => {
   it('cannot be confirmed until every overlapping item has a choice', async () => {
     await openReviewList();
 
@@ -43,7 +43,7 @@ describe('combining counts from another phone', () => {
     expect((await getStoredItem(context, 'SKU-1')).countedQty).toBe(toQuantity(6));
   });
 
-  it('says that a file has been combined already', async () => {
+  it('shows the empty state for a file that is already combined', async () => {
     const { context, text } = await openReviewList();
     await pressControl('radio', 'Keep mine, 4');
     await pressButton('Combine counts');
@@ -53,7 +53,7 @@ describe('combining counts from another phone', () => {
     expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
   });
 
-  it('refuses a product list', async () => {
+  it('rejects a product list', async () => {
     await importFromMenu(await renderApp({ items: [{}] }), MENU_ENTRY, 'sku,qty,Counted\nSKU-1,10,7');
 
     expect(screen.getByText(/^This isn't a ShelfTally export/)).toBeOnTheScreen();

@@ -135,7 +135,7 @@ describe('the premium Dashboard', () => {
     expect(await screen.findByRole('progressbar', { name: 'Count progress' })).toHaveAccessibilityValue({ now: 80 });
   });
 
-  it('charts the number of items of each severity', async () => {
+  it('renders a bar with the number of items of each severity', async () => {
     await renderApp({ items: [...ONE_ITEM_PER_STATUS, { countedQty: 0 }], subscription: 'active' });
 
     expect(await listLabels(/: \d items?$/)).toEqual([

@@ -31,7 +31,7 @@ describe('a screen that throws', () => {
     expect(diagnostics.captureError.mock.calls).toEqual([[new TypeError('Render failed')]]);
   });
 
-  it('leads back to the Dashboard with the session intact', async () => {
+  it('returns to the Dashboard with the session unchanged', async () => {
     await openCrashingScreen();
 
     await pressButton('Back to Dashboard');

@@ -23,7 +23,7 @@ describe('the review of stock that moved', () => {
   it.each([
     ['Before I counted', 9],
     ['After I counted', 5],
-  ])('applies the quantity that "%s" promises', async (answer, expectedStock) => {
+  ])('applies the quantity that the option "%s" displays', async (answer, expectedStock) => {
     const erp = await openReview();
 
     await pressControl('radio', new RegExp(`^${answer}.*Odoo will show ${expectedStock}\\.`));
@@ -32,7 +32,7 @@ describe('the review of stock that moved', () => {
     expect(erp.getStock(1)).toBe(expectedStock);
   });
 
-  it('does not offer a difference that would make the stock negative', async () => {
+  it('disables a difference that would make the stock negative', async () => {
     await openReview({ counts: [3] });
 
     expect(screen.getByRole('radio', { name: /^After I counted/ })).toBeDisabled();
@@ -55,7 +55,7 @@ describe('the review of stock that moved', () => {
   it.each([
     [/^A correction/, 4],
     [/^A fresh recount/, 8],
-  ])('asks about a later edit to 8, where %s gives %i', async (answer, expectedStock) => {
+  ])('applies a later edit to 8 with the answer %s as stock %i', async (answer, expectedStock) => {
     const erp = await createConflict();
     await erp.resolveConflict(1, 'keep_difference');
     await launchApp(erp.context);

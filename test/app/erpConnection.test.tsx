@@ -50,7 +50,7 @@ describe('ERP Connection', () => {
     expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
-  it('refuses an http address', async () => {
+  it('rejects an http URL', async () => {
     const { context, credentials } = await createErpDevice();
     await launchConnectionScreen(context);
 
@@ -78,7 +78,7 @@ describe('ERP Connection', () => {
     expect(await screen.findByLabelText('API key')).toHaveDisplayValue('');
   });
 
-  it('asks for the key again when the address changes', async () => {
+  it('requires the API key again when the URL changes', async () => {
     const otherDevice = await createErpDevice();
     await launchConnectionScreen((await createErpSession()).context);
 

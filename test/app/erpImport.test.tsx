@@ -13,7 +13,7 @@ const LOCATIONS = [
   { id: 21, name: 'SHOP/Stock', parentPath: '20/21/', companyId: 1 },
 ];
 
-function createBays(locationCount: number) {
+function buildLocations(locationCount: number) {
   return Array.from({ length: locationCount }, (_element, index) => ({
     id: 8 + index,
     name: `WH/Bay ${index}`,
@@ -37,7 +37,7 @@ async function openLocationPicker(options?: OdooServerOptions) {
 }
 
 describe('Import from ERP', () => {
-  it('leads through the connection and a location with its sub-locations to a new session', async () => {
+  it('creates a session from a new connection and a location with its sub-locations', async () => {
     const { context, credentials } = await createErpDevice({ locations: LOCATIONS, products: [{}, {}] });
     await launchApp(context);
 
@@ -69,14 +69,14 @@ describe('Import from ERP', () => {
   });
 
   it('renders only a window of 2,000 locations', async () => {
-    await openLocationPicker({ locations: createBays(2000) });
+    await openLocationPicker({ locations: buildLocations(2000) });
 
     expect((await screen.findAllByRole('checkbox')).length).toBeLessThan(50);
   });
 
   it('offers the products with stock when the import would be too large', async () => {
     const products = Array.from({ length: 501 }, (_element, index) => (index < 3 ? {} : { quants: [] }));
-    await openLocationPicker({ locations: createBays(100), products });
+    await openLocationPicker({ locations: buildLocations(100), products });
 
     await pressButton('Select all');
     await pressButton('Import 100 locations');

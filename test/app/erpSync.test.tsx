@@ -41,7 +41,7 @@ async function startBlockedUpload() {
 }
 
 describe('ERP Sync', () => {
-  it('names the number of stock changes before it applies anything', async () => {
+  it('shows the number of stock changes before it applies anything', async () => {
     const erp = await createErpSession({ counts: [7, 10, 12] });
     await launchSyncScreen(erp.context);
 
@@ -52,7 +52,7 @@ describe('ERP Sync', () => {
     expect(await erp.listSyncStates()).toEqual(['none', 'none', 'none']);
   });
 
-  it('sends nothing by itself after a restart', async () => {
+  it('sends nothing automatically after a restart', async () => {
     const erp = await restartWithQueuedApply();
 
     expect(await erp.listSyncStates()).toEqual(['queued']);
@@ -76,7 +76,7 @@ describe('ERP Sync', () => {
     expect(screen.getByText(/last sync today/)).toBeOnTheScreen();
   });
 
-  it('opens Connection with the cause when the key is rejected', async () => {
+  it('opens Connection with the error when the key is rejected', async () => {
     const erp = await createErpSession({ counts: [7] });
     erp.odoo.switches.server = 'unauthorized';
     await launchSyncScreen(erp.context);
@@ -122,7 +122,7 @@ describe('ERP Sync', () => {
     expect(await erp.listSyncStates()).toEqual(expectedStates);
   });
 
-  it('explains why tracked, packaged and manually added items are not uploaded', async () => {
+  it('lists the exclusion reason of tracked, packaged and manually added items', async () => {
     const { context, sessionId } = await createErpSession({
       products: [{ tracking: 'lot' }, { quants: [{}, { packageId: 1 }] }],
     });
@@ -146,7 +146,7 @@ describe('ERP Sync', () => {
     expect(await screen.findByText(/so this count won't be uploaded/)).toBeOnTheScreen();
   });
 
-  it('disables Apply for a user without that right', async () => {
+  it('disables Apply for a user without that permission', async () => {
     await launchSyncScreen((await createErpSession({ majorVersion: 17, login: 'counter', counts: [7] })).context);
 
     await pressControl('radio', 'Apply to stock');

@@ -99,7 +99,7 @@ describe('a session in review', () => {
     expect(await findSessionHeader('January stocktake, Counting')).toBeOnTheScreen();
   });
 
-  it('leads to the Variance table when counts differ', async () => {
+  it('navigates to the Variance table when counts differ', async () => {
     await renderApp({ items: ONE_ITEM_PER_STATUS, session: { status: 'review' } });
 
     await pressButton('Review variances');
@@ -107,7 +107,7 @@ describe('a session in review', () => {
     expect(await screen.findByRole('heading', { name: 'Variance' })).toBeOnTheScreen();
   });
 
-  it('leads to Reports when every count matches', async () => {
+  it('navigates to Reports when every count matches', async () => {
     await renderApp({ items: [MATCHING_ITEM], session: { status: 'review' } });
 
     await pressButton('Share report');

@@ -72,13 +72,13 @@ describe('the accuracy trend', () => {
     ]);
   });
 
-  it('states the change since the previous session', async () => {
+  it('shows the change since the previous session', async () => {
     await openHistoryOfTwoSessions('active');
 
     expect(await screen.findByText('Up 75 points')).toBeOnTheScreen();
   });
 
-  it('asks for a second finished session', async () => {
+  it('shows a notice when only one session is finished', async () => {
     await renderApp({ items: ONE_ITEM_PER_STATUS, session: { status: 'review' }, subscription: 'active' });
 
     await openHistory();
@@ -106,7 +106,7 @@ describe('an archived session', () => {
 });
 
 describe('Count again', () => {
-  it('expects the quantities that were counted', async () => {
+  it('copies countedQty to expectedQty', async () => {
     const context = await renderApp({ items: [buildItemSeed('Olive oil', 50, 38)], session: { status: 'review' } });
 
     await pressButton(/^Count again/);
@@ -116,7 +116,7 @@ describe('Count again', () => {
     expect(await getStoredItem(context, 'SKU-1')).toMatchObject({ expectedQty: toQuantity(38), countedQty: null });
   });
 
-  it('leads from History to the Dashboard of the new session', async () => {
+  it('navigates from History to the Dashboard of the new session', async () => {
     await openHistoryOfTwoSessions();
 
     await pressButton('Options for November');

@@ -19,7 +19,7 @@ async function getActiveSession({ database }: TestContext) {
 }
 
 describe('importing a product list', () => {
-  it('ends on the Count list', async () => {
+  it('navigates to the Count list', async () => {
     await openPreview('grocery.csv');
 
     await pressButton(/^Import 9 items/);
@@ -47,7 +47,7 @@ describe('importing a product list', () => {
     expect(await getActiveSession(context)).toMatchObject({ name: 'Audit', countMode: 'blind' });
   });
 
-  it('shows which header became which field', async () => {
+  it('shows the header that is mapped to a field', async () => {
     await openPreview('row-errors.csv');
 
     expect(screen.getByLabelText('Expected: Qty on hand')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('importing a product list', () => {
     expect((await getStoredItem(context, 'FL-01')).expectedQty).toBe(toQuantity(expectedUnits));
   });
 
-  it('leaves out a deselected location', async () => {
+  it('excludes a deselected location', async () => {
     await openPreview('location-columns.csv');
 
     await pressControl('checkbox', /^Van/);
@@ -111,7 +111,7 @@ describe('importing a product list', () => {
     expect(screen.getByText('grocery.csv')).toBeOnTheScreen();
   });
 
-  it('names the cause of a refusal', async () => {
+  it('shows the error of a rejected file', async () => {
     await openPreview('stock.csv', '');
 
     expect(screen.getByText(/^This file is empty/)).toBeOnTheScreen();

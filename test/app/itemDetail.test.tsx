@@ -9,9 +9,9 @@ import { enterText, flushUpdates, openTab, pressButton, renderApp, type RenderAp
 import { GERMAN_LOCALE } from '../support/testDependencies';
 import { getStoredItem } from '../support/testSession';
 
-const COUNTED_6 = { countedQty: toQuantity(6) };
+const COUNTED_ITEM = { countedQty: toQuantity(6) };
 
-async function openOliveOil(item: Partial<ItemSeed> = {}, options: RenderAppOptions = {}) {
+async function openItemDetail(item: Partial<ItemSeed> = {}, options: RenderAppOptions = {}) {
   const context = await renderApp({ items: [{ name: 'Olive oil', expectedQty: toQuantity(50), ...item }], ...options });
   await openItem('Olive oil');
   await screen.findByRole('heading', { name: 'Olive oil' });
@@ -20,8 +20,8 @@ async function openOliveOil(item: Partial<ItemSeed> = {}, options: RenderAppOpti
 }
 
 describe('entering a count', () => {
-  it('saves the result of a sum', async () => {
-    const { readCountedQty } = await openOliveOil();
+  it('saves the result of an expression', async () => {
+    const { readCountedQty } = await openItemDetail();
 
     await pressKeys('3×12+2');
     await pressButton('Save');
@@ -30,7 +30,7 @@ describe('entering a count', () => {
   });
 
   it('updates the variance while the user types', async () => {
-    await openOliveOil();
+    await openItemDetail();
 
     await pressKeys('38');
 
@@ -38,7 +38,7 @@ describe('entering a count', () => {
   });
 
   it('types the decimal separator of the locale', async () => {
-    await openOliveOil({}, { locale: GERMAN_LOCALE });
+    await openItemDetail({}, { locale: GERMAN_LOCALE });
 
     await pressKeys('1.5');
 
@@ -46,7 +46,7 @@ describe('entering a count', () => {
   });
 
   it('saves text from a hardware keyboard on Enter', async () => {
-    const { readCountedQty } = await openOliveOil();
+    const { readCountedQty } = await openItemDetail();
     await enterText('Counted quantity', '1,5');
 
     await pressEnterKey();
@@ -61,7 +61,7 @@ describe('entering a count', () => {
     ['1,250', 'This could be thousands or decimals.'],
     ['3 ×', 'Finish the sum'],
   ])('rejects "%s" inline', async (text, expectedMessage) => {
-    const { readCountedQty } = await openOliveOil();
+    const { readCountedQty } = await openItemDetail();
 
     await enterText('Counted quantity', text);
     await pressButton('Save');
@@ -70,8 +70,8 @@ describe('entering a count', () => {
     expect(await readCountedQty()).toBeNull();
   });
 
-  it('shows no error in the middle of a sum', async () => {
-    await openOliveOil();
+  it('shows no error for an incomplete expression before Save', async () => {
+    await openItemDetail();
 
     await pressKeys('3×');
 
@@ -83,7 +83,7 @@ describe('entering a count', () => {
     ['Subtract 1', 5],
     ['Set to expected', 50],
   ])('saves the result of "%s"', async (buttonName, expectedUnits) => {
-    const { readCountedQty } = await openOliveOil(COUNTED_6);
+    const { readCountedQty } = await openItemDetail(COUNTED_ITEM);
 
     await pressButton(buttonName);
     await pressButton('Save');
@@ -92,7 +92,7 @@ describe('entering a count', () => {
   });
 
   it('resets the item to pending', async () => {
-    const { readCountedQty } = await openOliveOil(COUNTED_6);
+    const { readCountedQty } = await openItemDetail(COUNTED_ITEM);
 
     await pressButton('Reset to pending');
 
@@ -105,7 +105,7 @@ describe('typing 24 after an earlier 6', () => {
     ['Add: 30', 30],
     ['Replace: 24', 24],
   ])('saves the result named by "%s"', async (buttonName, expectedUnits) => {
-    const { readCountedQty } = await openOliveOil(COUNTED_6);
+    const { readCountedQty } = await openItemDetail(COUNTED_ITEM);
     await pressKeys('24');
 
     await pressButton(buttonName);
@@ -113,8 +113,8 @@ describe('typing 24 after an earlier 6', () => {
     expect(await readCountedQty()).toBe(toQuantity(expectedUnits));
   });
 
-  it('does not choose on Enter', async () => {
-    const { readCountedQty } = await openOliveOil(COUNTED_6);
+  it('neither adds nor replaces on Enter', async () => {
+    const { readCountedQty } = await openItemDetail(COUNTED_ITEM);
     await pressKeys('24');
 
     await pressEnterKey();
@@ -123,7 +123,7 @@ describe('typing 24 after an earlier 6', () => {
   });
 
   it('adds once on a double tap', async () => {
-    const { readCountedQty } = await openOliveOil(COUNTED_6);
+    const { readCountedQty } = await openItemDetail(COUNTED_ITEM);
     await pressKeys('24');
     const addButton = screen.getByRole('button', { name: 'Add: 30' });
 
@@ -135,7 +135,7 @@ describe('typing 24 after an earlier 6', () => {
   });
 
   it('restores the 6 on Undo', async () => {
-    await openOliveOil(COUNTED_6);
+    await openItemDetail(COUNTED_ITEM);
     await pressKeys('24');
     await pressButton('Replace: 24');
 
@@ -158,8 +158,8 @@ it("does not save a handheld scanner's code and Enter on an item that was opened
 });
 
 describe('a failed write', () => {
-  async function failToSave38() {
-    const opened = await openOliveOil();
+  async function submitFailingSave() {
+    const opened = await openItemDetail();
     opened.context.databaseFaults.failingSql = 'UPDATE items';
     await pressKeys('38');
     await pressButton('Save');
@@ -168,13 +168,13 @@ describe('a failed write', () => {
   }
 
   it('keeps the typed value', async () => {
-    await failToSave38();
+    await submitFailingSave();
 
     expect(screen.getByLabelText('Counted quantity')).toHaveDisplayValue('38');
   });
 
   it('can be retried', async () => {
-    const { context, readCountedQty } = await failToSave38();
+    const { context, readCountedQty } = await submitFailingSave();
     context.databaseFaults.failingSql = undefined;
 
     await pressButton('Save');
@@ -185,7 +185,7 @@ describe('a failed write', () => {
 
 describe('leaving with an unsaved value', () => {
   beforeEach(async () => {
-    await openOliveOil();
+    await openItemDetail();
     await pressKeys('7');
     await pressButton('Back');
   });
@@ -205,7 +205,7 @@ describe('leaving with an unsaved value', () => {
 
 describe('notes and reasons', () => {
   it('saves a note without counting the item', async () => {
-    const { readItem } = await openOliveOil();
+    const { readItem } = await openItemDetail();
 
     await pressButton('Add a note');
     await enterText('Note', 'Shelf is blocked');
@@ -216,7 +216,7 @@ describe('notes and reasons', () => {
   });
 
   it('saves the reason for a variance with the count', async () => {
-    const { readItem } = await openOliveOil();
+    const { readItem } = await openItemDetail();
     await pressKeys('38');
 
     await pressButton('Reason or note');
@@ -230,7 +230,7 @@ describe('notes and reasons', () => {
 
 describe('the history', () => {
   it('lists each change with its time and method', async () => {
-    const { context, readItem } = await openOliveOil(COUNTED_6);
+    const { context, readItem } = await openItemDetail(COUNTED_ITEM);
     const operation = { type: 'add', quantity: toQuantity(12) } as const;
     await saveCountedQuantity(context, { itemId: (await readItem()).id, operation, method: 'scan' });
 
@@ -245,15 +245,15 @@ describe('the history', () => {
 
 describe('session restrictions', () => {
   it('offers only Back in an archived session', async () => {
-    await openOliveOil({ ...COUNTED_6, origin: 'manual' }, { session: { status: 'archived' } });
+    await openItemDetail({ ...COUNTED_ITEM, origin: 'manual' }, { session: { status: 'archived' } });
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Back');
   });
 
-  it('reveals nothing about the expected quantity in a blind count', async () => {
+  it('renders nothing derived from expectedQty in a blind count', async () => {
     const hiddenValuePattern = /50|44|%|expected|critical|reason|damaged/i;
 
-    await openOliveOil({ ...COUNTED_6, varianceReason: 'damaged' }, { session: { countMode: 'blind' } });
+    await openItemDetail({ ...COUNTED_ITEM, varianceReason: 'damaged' }, { session: { countMode: 'blind' } });
 
     expect(queryAllByTextOrLabel(hiddenValuePattern)).toEqual([]);
   });

@@ -41,7 +41,7 @@ describe('Add item', () => {
     });
   });
 
-  it('leads through counting the new item back to the list, which shows it with an expected 0', async () => {
+  it('lists the new item with expectedQty=0 after it is counted', async () => {
     await openAddItem('Truffle oil');
     await fillFields({ SKU: 'TR-100' });
 

@@ -40,7 +40,7 @@ describe('merging a file into a session', () => {
     ['radio', 'Items (4)'],
     ['radio', 'Errors (1)'],
     ['button', 'Map columns'],
-  ])('shows no quantity of a blind count behind the %s %p', async (role, name) => {
+  ])('shows no quantity of a blind count after pressing the %s %p', async (role, name) => {
     await openMergePreview({ countMode: 'blind' });
 
     await pressControl(role, name);

@@ -27,7 +27,7 @@ function deferPurchase({ billing }: TestDependencies) {
 }
 
 describe('the Paywall opened by a premium feature', () => {
-  it('leads with that feature', async () => {
+  it('shows that feature as its heading', async () => {
     await openPaywall(PRIORITY_SUPPORT);
 
     expect(screen.getByRole('heading', { name: 'Priority support' })).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('the Paywall opened by a premium feature', () => {
 });
 
 describe('subscribing', () => {
-  it('disables both buttons while the store is working', async () => {
+  it('disables both buttons while a purchase is pending', async () => {
     const completePurchase = deferPurchase(await openPaywall('See Premium'));
 
     await pressButton('Subscribe');
@@ -116,7 +116,7 @@ describe('restoring', () => {
     expect(screen.getByRole('heading', { name: 'Welcome to Premium' })).toBeOnTheScreen();
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('shows a notice when there is nothing to restore', async () => {
     await openPaywall('See Premium');
 
     await pressButton('Restore purchases');

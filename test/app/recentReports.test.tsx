@@ -25,7 +25,7 @@ describe('recent reports', () => {
     expect(context.shareSheet.sharedFiles).toEqual([sharedFile, sharedFile]);
   });
 
-  it('explain a file that no longer exists', async () => {
+  it('show an error for a file that no longer exists', async () => {
     const { fileStorage } = await launchWithReports(1);
     await fileStorage.deleteDirectory('');
     await openTab('Reports');

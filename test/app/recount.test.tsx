@@ -9,7 +9,7 @@ import { getStoredItem } from '../support/testSession';
 // With an expected quantity of 10, products 1 and 4 are critical. Product 3 is pending.
 const ITEMS = [{ countedQty: toQuantity(2) }, { countedQty: toQuantity(9) }, {}, { countedQty: toQuantity(20) }];
 
-function renderReview() {
+function renderSessionInReview() {
   return renderApp({ items: ITEMS, session: { status: 'review' } });
 }
 
@@ -20,12 +20,12 @@ async function recountOpenItem(keys: string) {
 
 describe('marking one item', () => {
   beforeEach(async () => {
-    await renderReview();
+    await renderSessionInReview();
     await openItem('Product 2');
     await pressButton('Mark for recount');
   });
 
-  it('keeps its first count in force', async () => {
+  it('keeps its countedQty', async () => {
     await pressButton('Back');
 
     expect(await findItemRow('Product 2')).toHaveAccessibleName(/counted 9,.*marked for recount/);
@@ -49,14 +49,14 @@ describe('marking one item', () => {
 
 describe('recounting the critical items', () => {
   async function recountFirstItem() {
-    const context = await renderReview();
+    const context = await renderSessionInReview();
     await pressButton('Mark 2 critical items for recount');
     await pressButton('Start recount');
     await recountOpenItem('10');
     return context;
   }
 
-  it('steps to the next marked item', async () => {
+  it('advances to the next marked item', async () => {
     await recountFirstItem();
 
     expect(await screen.findByRole('heading', { name: 'Product 4' })).toBeOnTheScreen();

@@ -19,7 +19,7 @@ async function launchWithoutKey() {
 }
 
 describe('a database that cannot be opened', () => {
-  it('shows the cause on the recovery screen', async () => {
+  it('shows the error on the recovery screen', async () => {
     await launchWithoutKey();
 
     expect(screen.getByText(/The key that unlocks your counts isn't on this phone/)).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { CRITICAL_SKUS, listSkus, REPORT_ITEMS } from '../support/reportItems';
 import { listDisplayedSkus, openReportPreview, shareReport } from '../support/reports';
 import { expireSubscription } from '../support/subscription';
 
-describe('making a report', () => {
+describe('creating a report', () => {
   it("shares a free user's CSV with the items of the filter", async () => {
     const context = await renderApp({ items: REPORT_ITEMS });
 
@@ -66,7 +66,7 @@ describe('making a report', () => {
     expect(await screen.findByRole('button', { name: 'Share PDF', disabled: false })).toBeOnTheScreen();
   });
 
-  it('explains a full disk', async () => {
+  it('shows the storage error on a full disk', async () => {
     const { databaseFaults } = await renderApp({ items: [{}] });
     databaseFaults.failingSql = 'INSERT INTO reports';
     await openReportPreview('CSV');

@@ -9,8 +9,8 @@ import { createTestSession, getStoredItem, type TestSessionFields } from '../sup
 const COUNTED_ITEM = { sku: 'A', expectedQty: toQuantity(731), countedQty: toQuantity(38), note: 'Top shelf' };
 
 async function openBackupPreview(sessionFields?: TestSessionFields) {
-  const oldPhone = await createTestSession([COUNTED_ITEM], sessionFields);
-  const text = await buildCsv(oldPhone.context, oldPhone.sessionId, 'all');
+  const sourceDevice = await createTestSession([COUNTED_ITEM], sessionFields);
+  const text = await buildCsv(sourceDevice.context, sourceDevice.sessionId, 'all');
   const context = await renderApp();
   await importFirstFile(context, 'backup.csv', text);
   return context;

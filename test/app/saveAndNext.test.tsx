@@ -77,7 +77,7 @@ describe('Save and next', () => {
     expect(screen.getByLabelText('Counted quantity')).toHaveDisplayValue('4');
   });
 
-  it('says so when no pending item remains', async () => {
+  it('shows a snackbar when no pending item remains', async () => {
     await renderApp({ items: [COUNTED, {}] });
     await openItem('Product 2');
     await pressKeys('7');

@@ -52,7 +52,7 @@ describe('the compact form', () => {
     ['Add 1', 2],
     ['Subtract 1', 0],
     ['Undo', null],
-  ])('saves "%s" at once', async (buttonName, expectedUnits) => {
+  ])('saves "%s" immediately', async (buttonName, expectedUnits) => {
     const { scanWithCamera, getCountedUnits } = await openScanner({ items });
     await scanWithCamera(EAN_13);
 
@@ -169,7 +169,7 @@ describe('scan feedback', () => {
     [[EAN_13], 'success', 'success', 'green'],
     [[buildSerialCode('A1'), buildSerialCode('A1')], 'duplicate', 'warning', 'yellow'],
     [['UNKNOWN'], 'failure', 'error', 'red'],
-  ] as const)('answers %j with the %s sound, the %s haptic and a %s frame', async (codes, sound, haptic, tone) => {
+  ] as const)('responds to %j with the %s sound, the %s haptic and a %s frame', async (codes, sound, haptic, tone) => {
     const { context, scanWithHandheld } = await openScanner({ items });
 
     await scanWithHandheld(...codes);
@@ -188,7 +188,7 @@ describe('scan feedback', () => {
     expect(screen.getByTestId('scan-frame')).toHaveStyle({ borderColor: DARK_THEME.colors.text });
   });
 
-  it('is silent with the sound turned off', async () => {
+  it('plays no sound when sound is disabled', async () => {
     const { context, scanWithHandheld } = await openScanner({ items });
 
     await pressButton('Turn sound off');

@@ -95,7 +95,7 @@ describe('an empty session', () => {
     ]);
   });
 
-  it('leads to the Add item form', async () => {
+  it('navigates to the Add item form', async () => {
     await renderApp({ items: [] });
 
     await pressButton('Add an item');
@@ -142,7 +142,7 @@ describe('renaming a session', () => {
 });
 
 describe('deleting a session', () => {
-  it('names the number of counts that are lost', async () => {
+  it('shows the number of counted items in the confirmation', async () => {
     await openSheetWithTwoSessions();
 
     await pressButton('Options for Back room');
@@ -161,7 +161,7 @@ describe('deleting a session', () => {
     expect(await listSessionSummaries(database)).toHaveLength(2);
   });
 
-  it('shows the remaining session in place of the active one', async () => {
+  it('shows the remaining session after the active one is deleted', async () => {
     await openSheetWithTwoSessions();
 
     await pressButton('Options for Front shop');
@@ -171,7 +171,7 @@ describe('deleting a session', () => {
     expect(await findSessionHeader('Back room')).toBeOnTheScreen();
   });
 
-  it('returns to the guidance after the last session', async () => {
+  it('returns to the empty Dashboard after the last session', async () => {
     await renderApp({ items: [{}] });
 
     await pressButton('Count options');

@@ -24,7 +24,7 @@ describe('the theme', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: DARK_THEME.colors.text });
   });
 
-  it('reaches native UI', async () => {
+  it('is applied to native UI', async () => {
     const { appearance } = await openSettings();
 
     await pressControl('radio', 'Dark');

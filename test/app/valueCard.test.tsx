@@ -30,7 +30,7 @@ describe("the Dashboard's value card", () => {
     expect(screen.getByLabelText('Counted stock value: $80.80')).toBeOnTheScreen();
   });
 
-  it('says how many items have no cost', async () => {
+  it('shows the number of items without a cost', async () => {
     await renderApp({ subscription: 'active', items: ITEMS });
 
     expect(await screen.findByText("1 item has no cost and isn't included.")).toBeOnTheScreen();

@@ -30,14 +30,14 @@ describe('the Variance table', () => {
     expect(screen.getByRole('heading', { name: 'Small, up to 5%, 1 item' })).toBeOnTheScreen();
   });
 
-  it('names each figure of a row', async () => {
+  it('includes each column in the accessible name of a row', async () => {
     await openVariance({ items: [{ expectedQty: toQuantity(50), countedQty: toQuantity(38) }] });
 
     const name = 'Product 1, SKU-1, Critical, Expected 50, Counted 38, Difference −12, Variance 24%';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('labels the figures of a row that are too long for the columns', async () => {
+  it('renders a row as a labelled grid when a value is too long for its column', async () => {
     await openVariance({ items: [PENCILS, { countedQty: MAX_QUANTITY - 1 }] });
 
     expect(await screen.findAllByText('Difference')).toHaveLength(1);
@@ -54,7 +54,7 @@ describe('the Variance table', () => {
     expect(await listDisplayedSkus()).toEqual(['SKU-2', 'SKU-1']);
   });
 
-  it('sorts by the size of the value, with items that have no cost last', async () => {
+  it('sorts by absolute value, with items that have no cost last', async () => {
     await openVariance({ items: [{ countedQty: 0 }, PENCILS, MONITORS, LAPTOPS] });
 
     await pressControl('radio', 'By value');

@@ -9,6 +9,7 @@ import { clickButton, openTab } from './preview';
 /** The exported preview has no dev server, so the test's own Chromium answers its print requests. */
 export async function routePrintRequests(page: Page, browser: Browser) {
   await page.route(PRINT_PATH, async (route) => {
+    // postDataJSON returns any. The dev entry's printer is the only sender.
     const body = await printWithChromium(browser, route.request().postDataJSON() as PrintRequest);
     await route.fulfill({ body });
   });
@@ -21,7 +22,7 @@ export async function openReportPreview(page: Page, formatName: 'CSV' | 'PDF', f
   await clickButton(page, 'Preview and share');
 }
 
-/** Makes a report through the Reports tab, and returns the content of the shared file. */
+/** Creates a report through the Reports tab, and returns the content of the shared file. */
 export async function downloadReport(page: Page, formatName: 'CSV' | 'PDF', filterName = 'All') {
   await openReportPreview(page, formatName, filterName);
   const pendingDownload = page.waitForEvent('download', { timeout: 90_000 });

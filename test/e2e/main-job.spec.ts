@@ -28,7 +28,7 @@ async function exportCsv(page: Page) {
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 
-test('counts of an imported list survive a reload and reach the exported CSV', async ({ page }) => {
+test('counts of an imported list are in the CSV that is exported after a reload', async ({ page }) => {
   await openApp(page);
   await pickFile(page, 'Import spreadsheet', 'grocery.csv');
   await clickButton(page, 'Import 9 items, skip 1');

@@ -13,5 +13,6 @@ export function buildWorkbook(sheetsByName: Record<string, unknown[][] | WorkShe
   for (const [name, sheet] of Object.entries(sheetsByName)) {
     utils.book_append_sheet(workbook, Array.isArray(sheet) ? utils.aoa_to_sheet(sheet) : sheet, name);
   }
+  // SheetJS types the result as any, whatever `type` selects.
   return write(workbook, { type: 'buffer', bookType, bookSST: true }) as Buffer;
 }

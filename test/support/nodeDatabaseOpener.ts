@@ -21,6 +21,7 @@ export function openNodeConnection(filePath: string): SqlConnection {
   return {
     executeScript: async (sql) => database.exec(sql),
     run: async (sql, parameters) => executeStatement(sql, (statement) => statement.run(parameters).changes),
+    // As in expo-sqlite, the caller declares the row type of its query.
     getAll: async <Row>(sql: string, parameters: SqlValue[]) =>
       executeStatement(sql, (statement) => statement.all(parameters)) as Row[],
     close: async () => database.close(),

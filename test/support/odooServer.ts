@@ -12,7 +12,7 @@ import { registerCleanup } from './cleanup';
 /** One version for each transport. */
 export const TRANSPORT_VERSIONS = [17, 19];
 
-export interface ProductSeed extends Partial<FakeProduct> {
+interface ProductSeed extends Partial<FakeProduct> {
   quants?: Partial<FakeQuant>[];
 }
 

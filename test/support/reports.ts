@@ -14,7 +14,7 @@ export async function openReportPreview(formatName: FormatName, filterName: Filt
   await pressButton('Preview and share');
 }
 
-/** Makes a report through the Reports tab, and returns the file that reached the share sheet. */
+/** Creates a report through the Reports tab, and returns the file that reached the share sheet. */
 export async function shareReport(
   { shareSheet: { sharedFiles } }: TestDependencies,
   formatName: FormatName,
