@@ -9,12 +9,9 @@ import type { Item } from '../../domain/item';
 import type { CountSession } from '../../domain/session';
 import { DEFAULT_ERP_FIELDS } from '../../domain/syncState';
 import type { Backup, BackupItem, BackupSession } from '../backup/backup';
-import { matchItems, SKU_LOCATION_KEY_FUNCTIONS, type GetMatchKey } from '../import/matchItems';
+import { matchItems, SKU_LOCATION_KEY_FUNCTIONS } from '../import/matchItems';
 import { listSessionItems } from '../items/listSessionItems';
-
-const ERP_KEY_FUNCTIONS: readonly GetMatchKey[] = SKU_LOCATION_KEY_FUNCTIONS.map(
-  (getKey) => (item) => (item.erpProductId ? `erp:${item.erpProductId}:${item.erpLocationId}` : getKey(item)),
-);
+import { matchErpItems, matchRemovedItems } from './matchBackupItems';
 
 export interface CombineEntry extends CountPair {
   item: Item;
@@ -61,39 +58,6 @@ export async function planCombination(reader: SqlReader, sessionId: string, back
     entries: entries.sort((first, second) => first.item.position - second.item.position),
     newItems: fileItems.filter((item) => !matches.has(item) && item.countedQty !== null),
   };
-}
-
-/** Two ERP items match only by their ids. An item that is manual on one phone can be an ERP item on the other. */
-function matchErpItems(storedItems: readonly Item[], fileItems: readonly BackupItem[]): Map<BackupItem, Item> {
-  const matches = matchItems(storedItems, fileItems, ERP_KEY_FUNCTIONS);
-  const unmatchedFileItems = fileItems.filter((item) => !matches.has(item));
-  const skuMatches = matchItems(
-    listUnmatchedItems(storedItems, matches),
-    unmatchedFileItems,
-    SKU_LOCATION_KEY_FUNCTIONS,
-  );
-  for (const [fileItem, item] of skuMatches) {
-    if (fileItem.erpProductId === null || item.erpProductId === null) matches.set(fileItem, item);
-  }
-  return matches;
-}
-
-function listUnmatchedItems(storedItems: readonly Item[], matches: ReadonlyMap<BackupItem, Item>): Item[] {
-  const matchedItems = new Set(matches.values());
-  return storedItems.filter((item) => !matchedItems.has(item));
-}
-
-/**
- * The other phone can remove a manual item or change its SKU or location, after which its file has no such row.
- * Pairing the item with a pending copy withdraws that phone's contribution, as a reset does.
- */
-function matchRemovedItems(storedItems: readonly Item[], matches: ReadonlyMap<BackupItem, Item>): [BackupItem, Item][] {
-  return listUnmatchedItems(storedItems, matches)
-    .filter((item) => item.origin === 'manual')
-    .map((item) => [
-      { ...item, countedQty: null, countedAt: null, linkedBarcodes: [], contributions: [], countedSerials: [] },
-      item,
-    ]);
 }
 
 function assertNotOutdated({ sourceSessionId, exportedAt }: BackupSession, contributions: Contribution[]): void {
