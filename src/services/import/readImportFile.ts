@@ -2,7 +2,13 @@ import { AppError } from '../../domain/errors';
 import type { PickedFile } from '../../platform/filePicker/types';
 import type { Backup } from '../backup/backup';
 import { hasBackupHeaders, parseBackup, startsWithBackupHeaders } from '../backup/parseBackup';
-import { MAX_BACKUP_BYTE_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT, MEGABYTE } from '../spreadsheet/limits';
+import {
+  createRowLimitError,
+  MAX_BACKUP_BYTE_COUNT,
+  MAX_FILE_BYTE_COUNT,
+  MAX_ROW_COUNT,
+  MEGABYTE,
+} from '../spreadsheet/limits';
 import { detectColumns } from './detectColumns';
 import { findTable, type Table } from './table';
 
@@ -45,9 +51,7 @@ export async function readImportFile(file: PickedFile): Promise<ImportFile> {
 
 export function assertRowCount({ rows }: Table): void {
   if (rows.length <= MAX_ROW_COUNT) return;
-  throw new AppError('file_too_many_rows', `rowCount=${rows.length} exceeds ${MAX_ROW_COUNT}`, {
-    parameters: { maxRowCount: MAX_ROW_COUNT },
-  });
+  throw createRowLimitError(`rowCount=${rows.length} exceeds ${MAX_ROW_COUNT}`);
 }
 
 function assertByteCount(byteCount: number, maxByteCount: number): void {

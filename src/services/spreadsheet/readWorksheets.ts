@@ -1,11 +1,11 @@
-import { unzipSync } from 'fflate';
-import { read, utils, type ParsingOptions, type WorkBook, type WorkSheet } from 'xlsx';
+import { read, type ParsingOptions, type WorkBook } from 'xlsx';
 
 import { AppError } from '../../domain/errors';
 import { decodeText } from './decodeText';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER, MAX_UNCOMPRESSED_BYTE_COUNT } from './limits';
+import { MAX_ROW_NUMBER } from './limits';
 import { readDelimitedText } from './readDelimitedText';
 import { toRows } from './toRows';
+import { assertUncompressedSize, assertWithinColumnLimit, assertWithinRowLimit } from './workbookLimits';
 import type { Worksheet } from './worksheet';
 
 // Without `dense`, Hermes exceeds its limit of properties per object at about 200,000 cells.
@@ -68,37 +68,4 @@ function isBinaryWorkbook(bytes: Uint8Array): boolean {
 
 function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
-}
-
-/** Adds up the sizes in the ZIP directory. The filter selects no entry, so nothing is inflated. */
-function assertUncompressedSize(bytes: Uint8Array): void {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  if (byteCount > MAX_UNCOMPRESSED_BYTE_COUNT) {
-    throw new AppError('workbook_too_large', `The workbook expands to byteCount=${byteCount}`);
-  }
-}
-
-function assertWithinRowLimit(sheet: WorkSheet): void {
-  // When `sheetRows` truncates a worksheet, `!fullref` holds its declared range.
-  const range: unknown = sheet['!fullref'] ?? sheet['!ref'];
-  if (typeof range === 'string' && utils.decode_range(range).e.r + 1 >= MAX_ROW_NUMBER) {
-    throw new AppError('file_too_many_rows', `The worksheet has range=${range}`, {
-      parameters: { maxRowCount: MAX_ROW_COUNT },
-    });
-  }
-}
-
-/** A row is a sparse array, so one cell with a large column index makes every pass over that row slow. */
-function assertWithinColumnLimit(sheet: WorkSheet): void {
-  if (sheet['!data']?.some((cells) => cells.length > MAX_COLUMN_COUNT)) {
-    throw new AppError('file_too_many_columns', `A row exceeds maxColumnCount=${MAX_COLUMN_COUNT}`, {
-      parameters: { maxColumnCount: MAX_COLUMN_COUNT },
-    });
-  }
 }
