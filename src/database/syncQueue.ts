@@ -10,14 +10,16 @@ export interface QueueEntry extends Pick<StockReference, 'erpLocationId'> {
 /** Selects a session's ERP items through the index itemsBySyncState. */
 export const ERP_ITEM_CONDITION = 'sessionId = ? AND baselineQty IS NOT NULL';
 
+export const UPLOADABLE_CONDITION = 'countedQty IS NOT NULL AND uploadRestriction IS NULL';
+
 export const RETRYABLE_CONDITION = `syncState = 'failed'
   AND syncFailureReason NOT IN (${REASONS_NEEDING_REVIEW.map((reason) => `'${reason}'`).join(', ')})`;
 
 // An item that failed in one mode can be uploaded in the other. In the same mode it waits for Retry or a review.
 export const UPLOAD_CONDITIONS: Record<SyncMode, string> = {
-  draft: `countedQty IS NOT NULL AND uploadRestriction IS NULL
+  draft: `${UPLOADABLE_CONDITION}
     AND (syncState IN ('none', 'queued') OR (syncState = 'failed' AND syncMode = 'apply'))`,
-  apply: `countedQty IS NOT NULL AND uploadRestriction IS NULL
+  apply: `${UPLOADABLE_CONDITION}
     AND (syncState IN ('none', 'queued', 'draft_sent') OR (syncState = 'failed' AND syncMode = 'draft'))`,
 };
 

@@ -1,9 +1,9 @@
 import type { SyncSummary } from '../domain/syncSummary';
 import type { SqlReader } from './database';
-import { ERP_ITEM_CONDITION, RETRYABLE_CONDITION, UPLOAD_CONDITIONS } from './syncQueue';
+import { ERP_ITEM_CONDITION, RETRYABLE_CONDITION, UPLOAD_CONDITIONS, UPLOADABLE_CONDITION } from './syncQueue';
 
 const COUNT_CONDITIONS: Record<Exclude<keyof SyncSummary, 'excludedCount'>, string> = {
-  unsentCount: `countedQty IS NOT NULL AND uploadRestriction IS NULL AND syncState = 'none'`,
+  unsentCount: `${UPLOADABLE_CONDITION} AND syncState = 'none'`,
   queuedDraftCount: `syncState = 'queued' AND syncMode = 'draft'`,
   queuedApplyCount: `syncState = 'queued' AND syncMode = 'apply'`,
   queuedRemovalCount: `syncState = 'queued' AND syncMode IS NULL`,
