@@ -4,7 +4,8 @@ import type { AppDependencies, NativeAppearance } from '../../src/platform/depen
 import type { FilePicker } from '../../src/platform/filePicker/types';
 import type { ShareSheet } from '../../src/platform/shareSheet/types';
 import { toPickedFile } from '../blobFile';
-import { createMemoryFileStorage, createMemorySecureStorage, type MemoryFileStorage } from '../memoryStorage';
+import { createMemoryFileStorage, type MemoryFileStorage } from '../memoryFileStorage';
+import { createMemorySecureStorage } from '../memorySecureStorage';
 import { devServerPrinter } from '../printer/devServerPrinter';
 import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
 import { createBrowserCamera } from './browserCamera';

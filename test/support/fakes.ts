@@ -1,4 +1,4 @@
-import type { MemoryFileStorage } from '../../dev/memoryStorage';
+import type { MemoryFileStorage } from '../../dev/memoryFileStorage';
 import type { PickedFile } from '../../src/platform/filePicker/types';
 import type { SharedFileFormat } from '../../src/platform/shareSheet/types';
 
