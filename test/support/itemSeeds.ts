@@ -16,3 +16,8 @@ export const ONE_ITEM_PER_STATUS = [
   buildItemSeed('Pending item', 100),
   buildItemSeed('Red item', 100, 50),
 ];
+
+/** Seeds that override none of the default fields. */
+export function buildDefaultSeeds(seedCount: number) {
+  return Array.from({ length: seedCount }, () => ({}));
+}

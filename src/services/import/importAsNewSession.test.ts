@@ -1,3 +1,4 @@
+import { createCancellingOptions } from '../../../test/support/cancellation';
 import { previewFixture } from '../../../test/support/importServices';
 import { createTestContext } from '../../../test/support/testSession';
 import { findActiveSessionId } from '../../database/sessions';
@@ -7,12 +8,8 @@ describe('importAsNewSession', () => {
   it('stores nothing when it is cancelled after a batch', async () => {
     const context = await createTestContext();
     const { items } = await previewFixture('grocery.csv');
-    const controller = new AbortController();
 
-    const result = importAsNewSession(context, { name: 'Stock' }, items, {
-      signal: controller.signal,
-      onProgress: () => controller.abort(),
-    });
+    const result = importAsNewSession(context, { name: 'Stock' }, items, createCancellingOptions());
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' });
     expect(await findActiveSessionId(context.database)).toBeNull();

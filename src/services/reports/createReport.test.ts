@@ -1,3 +1,4 @@
+import { createCancellingOptions } from '../../../test/support/cancellation';
 import { createTestSession, type TestSessionFields } from '../../../test/support/testSession';
 import { listReports } from '../../database/reports';
 import { AppError } from '../../domain/errors';
@@ -52,8 +53,7 @@ describe('createReport', () => {
 
   it.each(['csv', 'pdf'] as const)('stores nothing when a %s is cancelled after its last row', async (format) => {
     const { context, sessionId, getStoredCounts } = await createReportSession();
-    const controller = new AbortController();
-    const progressOptions = { signal: controller.signal, onProgress: () => controller.abort() };
+    const progressOptions = createCancellingOptions();
 
     await expect(createReport(context, sessionId, { filter: 'all', format }, progressOptions)).rejects.toMatchObject({
       code: 'cancelled',

@@ -1,5 +1,5 @@
 import type { ItemSeed } from '../../../dev/seedSession';
-import { buildItemSeed } from '../../../test/support/itemSeeds';
+import { buildDefaultSeeds, buildItemSeed } from '../../../test/support/itemSeeds';
 import { createTestSession, getStoredItem } from '../../../test/support/testSession';
 import { BATCH_ROW_COUNT } from '../../database/bulkWrites';
 import { insertLinkedBarcodes, listSessionLinks } from '../../database/linkedBarcodes';
@@ -87,7 +87,7 @@ describe('createFollowUpSession', () => {
   });
 
   it('reports progress after each batch', async () => {
-    const sourceItems = Array.from({ length: 1.25 * BATCH_ROW_COUNT }, () => ({}));
+    const sourceItems = buildDefaultSeeds(1.25 * BATCH_ROW_COUNT);
     const { context, sessionId } = await createTestSession(sourceItems, { status: 'review' });
     const onProgress = jest.fn();
 

@@ -1,4 +1,5 @@
-import { buildItemSeed } from '../../../test/support/itemSeeds';
+import { createCancellingOptions } from '../../../test/support/cancellation';
+import { buildDefaultSeeds, buildItemSeed } from '../../../test/support/itemSeeds';
 import { createTestSession, getStoredItem } from '../../../test/support/testSession';
 import { BATCH_ROW_COUNT } from '../../database/bulkWrites';
 import { listCountEvents } from '../../database/countEvents';
@@ -49,7 +50,7 @@ describe('finishSession', () => {
 
   it('counts the pending items of every batch', async () => {
     const itemCount = BATCH_ROW_COUNT + 1;
-    const { context, database, sessionId } = await createTestSession(Array.from({ length: itemCount }, () => ({})));
+    const { context, database, sessionId } = await createTestSession(buildDefaultSeeds(itemCount));
 
     await finishSession(context, sessionId, 'countAsZero');
 
@@ -58,8 +59,7 @@ describe('finishSession', () => {
 
   it('rolls back the written batches when it is cancelled', async () => {
     const { context, sessionId } = await createTestSession(ITEMS);
-    const controller = new AbortController();
-    const progressOptions = { signal: controller.signal, onProgress: () => controller.abort() };
+    const progressOptions = createCancellingOptions();
 
     await expect(finishSession(context, sessionId, 'countAsZero', progressOptions)).rejects.toMatchObject({
       code: 'cancelled',

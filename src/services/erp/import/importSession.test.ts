@@ -1,6 +1,7 @@
 import { createEmptyState, DOZEN_UNIT_ID, STOCK_LOCATION_ID } from '../../../../dev/erp/exampleServer';
 import { SUPPORTED_VERSIONS } from '../../../../test/fakeOdoo/state';
 import { createErpDevice, createErpSession, type ErpSessionOptions } from '../../../../test/support/erpSession';
+import { buildDefaultSeeds } from '../../../../test/support/itemSeeds';
 import { TRANSPORT_VERSIONS } from '../../../../test/support/odooServer';
 import { listLinkedBarcodes } from '../../../database/linkedBarcodes';
 import { findActiveSessionId, getSession } from '../../../database/sessions';
@@ -27,7 +28,7 @@ async function importItems(options: ErpSessionOptions) {
 /** 501 products at 100 locations, each with stock at one of them. */
 function createOversizedDevice() {
   return createErpDevice({
-    products: Array.from({ length: 501 }, () => ({})),
+    products: buildDefaultSeeds(501),
     locations: Array.from({ length: 100 }, (_element, index) => ({ ...STOCK, id: STOCK.id + index })),
   });
 }
@@ -145,7 +146,7 @@ describe('importSession', () => {
   );
 
   it('reads every page of products and quants', async () => {
-    const items = await importItems({ products: Array.from({ length: 2001 }, () => ({})) });
+    const items = await importItems({ products: buildDefaultSeeds(2001) });
 
     expect(items.filter(({ expectedQty }) => expectedQty === toQuantity(10))).toHaveLength(2001);
   });

@@ -2,6 +2,7 @@ import { PDFDocument } from 'pdf-lib';
 
 import type { ItemSeed } from '../../../../dev/seedSession';
 import { listPrintedTexts } from '../../../../test/support/fakePrinter';
+import { buildDefaultSeeds } from '../../../../test/support/itemSeeds';
 import { listSkus, REPORT_ITEMS } from '../../../../test/support/reportItems';
 import { GERMAN_LOCALE, US_LOCALE } from '../../../../test/support/testDependencies';
 import { createTestSession, getStoredItem, type TestSessionFields } from '../../../../test/support/testSession';
@@ -23,10 +24,6 @@ async function printReport(items: Partial<ItemSeed>[], filter: StandardFilter = 
   await buildPdf(context, sessionId, filter);
   const [summaryText, ...tableTexts] = listPrintedTexts(context.printer);
   return { summaryText, tableTexts, tableText: tableTexts.join(' ') };
-}
-
-function createPendingItems(itemCount: number) {
-  return Array.from({ length: itemCount }, () => ({}));
 }
 
 function createLocatedItems(locationCount: number, namePrefix: string) {
@@ -115,7 +112,7 @@ describe('the tables', () => {
   });
 
   it('are printed in parts of bounded size, under one header', async () => {
-    const { tableTexts } = await printReport(createPendingItems(PART_ROW_COUNT + 250));
+    const { tableTexts } = await printReport(buildDefaultSeeds(PART_ROW_COUNT + 250));
 
     expect(tableTexts.map((text) => listSkus(text).length)).toEqual([0, PART_ROW_COUNT, 250]);
   });
@@ -154,7 +151,7 @@ describe('buildPdf', () => {
   });
 
   it('reports the fraction of rows printed', async () => {
-    const { context, sessionId } = await createTestSession(createPendingItems(PART_ROW_COUNT * 1.25));
+    const { context, sessionId } = await createTestSession(buildDefaultSeeds(PART_ROW_COUNT * 1.25));
     const onProgress = jest.fn();
 
     await buildPdf(context, sessionId, 'all', { onProgress });
