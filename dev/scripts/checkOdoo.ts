@@ -39,7 +39,7 @@ function readVariable(name: string): string {
 
 function readCredentials(): ErpCredentials {
   const parsedUrl = parseServerUrl(readVariable('ODOO_URL'));
-  if ('problem' in parsedUrl) throw new Error(`ODOO_URL is ${parsedUrl.problem}`);
+  if ('errorCode' in parsedUrl) throw new Error(`ODOO_URL is ${parsedUrl.errorCode}`);
   return {
     url: parsedUrl.url,
     database: readVariable('ODOO_DATABASE'),

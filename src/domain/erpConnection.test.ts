@@ -17,22 +17,22 @@ describe('parseServerUrl', () => {
   it.each(['http://erp.example.com', 'http:erp.example.com', 'ftp://erp.example.com'])(
     'refuses %j as insecure',
     (text) => {
-      expect(parseServerUrl(text)).toEqual({ problem: 'insecure' });
+      expect(parseServerUrl(text)).toEqual({ errorCode: 'insecure' });
     },
   );
 
   it.each(['', 'https://', 'my company', 'anna@example.com', 'erp..example.com', 'erp.example.com:port'])(
     'refuses %j as invalid',
     (text) => {
-      expect(parseServerUrl(text)).toEqual({ problem: 'invalid' });
+      expect(parseServerUrl(text)).toEqual({ errorCode: 'invalid' });
     },
   );
 
-  it('returns a problem, or an https origin that it leaves unchanged', () => {
+  it('returns an error code, or an https origin that it leaves unchanged', () => {
     fc.assert(
       fc.property(fc.oneof(fc.string(), fc.webUrl({ withQueryParameters: true })), (text) => {
         const result = parseServerUrl(text);
-        if ('problem' in result) return;
+        if ('errorCode' in result) return;
         expect(result.url).toMatch(/^https:\/\/[^/?#@]+$/);
         expect(parseServerUrl(result.url)).toEqual(result);
       }),

@@ -21,7 +21,7 @@ export interface ErpConnection extends ErpAccount {
   lastTestAt: Timestamp;
 }
 
-export type ParsedServerUrl = { url: string } | { problem: 'insecure' | 'invalid' };
+export type ParsedServerUrl = { url: string } | { errorCode: 'insecure' | 'invalid' };
 
 const HTTPS_PREFIX = 'https://';
 const SCHEME_PATTERN = /^(https?:|[a-z][a-z\d+.-]*:\/\/)/i;
@@ -41,12 +41,12 @@ export function parseServerUrl(text: string): ParsedServerUrl {
   const address = text.trim().toLowerCase();
   try {
     const url = new URL(SCHEME_PATTERN.test(address) ? address : HTTPS_PREFIX + address);
-    if (url.protocol !== 'https:') return { problem: 'insecure' };
+    if (url.protocol !== 'https:') return { errorCode: 'insecure' };
     // An email address would otherwise be read as a user name at its mail domain.
     const hasUserInfo = url.username !== '' || url.password !== '';
-    return hasUserInfo || !HOSTNAME_PATTERN.test(url.hostname) ? { problem: 'invalid' } : { url: url.origin };
+    return hasUserInfo || !HOSTNAME_PATTERN.test(url.hostname) ? { errorCode: 'invalid' } : { url: url.origin };
   } catch {
-    return { problem: 'invalid' };
+    return { errorCode: 'invalid' };
   }
 }
 

@@ -40,8 +40,8 @@ function createSchema(t: TFunction, savedKeyUrl: string | null): ObjectSchema<Er
       .test('isServerUrl', (text, context) => {
         const parsedUrl = parseServerUrl(text);
         if ('url' in parsedUrl) return true;
-        const problem = text === '' ? 'urlRequired' : parsedUrl.problem;
-        return context.createError({ message: t(`erp.connection.problems.${problem}`) });
+        const errorCode = text === '' ? 'urlRequired' : parsedUrl.errorCode;
+        return context.createError({ message: t(`erp.connection.problems.${errorCode}`) });
       }),
     database: string()
       .trim()
