@@ -22,27 +22,27 @@ interface QuantityInputProps {
 
 /**
  * Shows what the keypad types, and accepts pasted text and a hardware keyboard without opening the system keyboard.
- * The input is the large figure itself. For a sum it moves below the result, and stays mounted to keep its focus.
+ * The input is the large figure itself. For an expression it moves below the result, and stays mounted to keep its focus.
  */
 export function QuantityInput({ text, quantity, caption, onChangeText, onSubmit }: QuantityInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const figureText = useFormatters().formatQuantity(quantity);
-  const isSum = hasOperator(text);
+  const isExpression = hasOperator(text);
   // A lineHeight misaligns the text of a TextInput on iOS.
-  const { fontFamily, fontSize } = TEXT_VARIANTS[isSum ? 'body' : getFigureVariant(text || figureText)];
+  const { fontFamily, fontSize } = TEXT_VARIANTS[isExpression ? 'body' : getFigureVariant(text || figureText)];
   useVoiceOverAnnouncement(text === '' || quantity === null ? null : figureText);
   return (
     <>
-      {isSum && (
+      {isExpression && (
         <View style={styles.figure}>
           <AppText aria-live="polite" variant={getFigureVariant(figureText)} numberOfLines={1} adjustsFontSizeToFit>
             {figureText}
           </AppText>
         </View>
       )}
-      <View style={!isSum && styles.figure}>
+      <View style={!isExpression && styles.figure}>
         <TextInput
           aria-label={t('itemDetail.quantityLabel')}
           autoFocus
@@ -53,17 +53,17 @@ export function QuantityInput({ text, quantity, caption, onChangeText, onSubmit 
           multiline={Platform.OS === 'ios'}
           scrollEnabled={false}
           submitBehavior="submit"
-          maxFontSizeMultiplier={isSum ? 1.5 : 1}
+          maxFontSizeMultiplier={isExpression ? 1.5 : 1}
           placeholder={figureText}
           placeholderTextColor={quantity === null ? colors.textSecondary : colors.text}
           selectionColor={colors.primary}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}
-          style={[styles.input, isSum && styles.caption, { fontFamily, fontSize }]}
+          style={[styles.input, isExpression && styles.caption, { fontFamily, fontSize }]}
         />
       </View>
-      {!isSum && (
+      {!isExpression && (
         <AppText variant="secondary" numberOfLines={1} style={styles.caption}>
           {caption}
         </AppText>

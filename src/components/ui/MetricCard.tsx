@@ -7,6 +7,8 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
+const MAX_TITLE_VARIANT_LENGTH = 5;
+
 interface MetricCardProps {
   label: string;
   value: string;
@@ -25,7 +27,7 @@ export function MetricCard({ label, value, icon, tone, onPress }: MetricCardProp
           {label}
         </AppText>
         <AppText
-          variant={value.length > 5 ? 'section' : 'title'}
+          variant={value.length > MAX_TITLE_VARIANT_LENGTH ? 'section' : 'title'}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.value}
