@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import type { LaunchOptions } from '../../dev/launchOptions';
 
@@ -31,6 +31,14 @@ export function clickButton(page: Page, name: string | RegExp) {
 
 export function openTab(page: Page, name: 'Dashboard' | 'Count' | 'Reports' | 'Settings') {
   return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export function scrollToElement(locator: Locator, block: ScrollLogicalPosition = 'start') {
+  return locator.evaluate((element, options) => element.scrollIntoView(options), { block });
+}
+
+export function scrollToText(page: Page, text: string | RegExp) {
+  return scrollToElement(page.getByText(text, { exact: true }));
 }
 
 /** Asserts that `expectedText` is visible, then writes screenshots/<name>.<light|dark>.png. */

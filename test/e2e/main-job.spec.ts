@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test, type Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { pickFile } from '../browser/importing';
-import { clickButton, getButton, openApp, openTab } from '../browser/preview';
+import { clickButton, getButton, openApp } from '../browser/preview';
+import { downloadReport } from '../browser/reports';
 
 const COUNTS = [
   { Name: 'Penne rigate 500 g', Counted: '144' },
@@ -20,11 +19,7 @@ async function countItem(page: Page, itemName: string, digits: string) {
 }
 
 async function exportCsv(page: Page) {
-  await openTab(page, 'Reports');
-  await page.getByRole('radio', { name: 'CSV' }).click();
-  await clickButton(page, 'Preview and share');
-  const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share CSV')]);
-  const text = readFileSync(await download.path(), 'utf8');
+  const text = (await downloadReport(page, 'CSV')).toString();
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 

@@ -7,7 +7,7 @@ import type { BackupSession } from '../../src/services/backup/backup';
 import { formatCsvLines, getCsvDialect } from '../../src/services/backup/csvText';
 import { createRowEncoder, CSV_HEADERS } from '../../src/services/backup/encodeRows';
 import { pickFile } from '../browser/importing';
-import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE } from '../browser/preview';
+import { captureScreen, clickButton, openApp, openTab, scrollToText, SMALL_PHONE } from '../browser/preview';
 
 const FILE_NAME = 'Back-room-2027-01-09.csv';
 const OTHER_SESSION: BackupSession = {
@@ -76,6 +76,6 @@ test('combine counts on a small phone', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE);
   await openApp(page, { sessions: ['extremes'] });
   await openCombine(page, 'extremes');
-  await page.getByText('Counted on both phones', { exact: true }).evaluate((element) => element.scrollIntoView());
+  await scrollToText(page, 'Counted on both phones');
   await captureScreen(page, 'combine-small', 'Keep mine');
 });

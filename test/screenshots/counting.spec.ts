@@ -1,7 +1,16 @@
 import { test, type Page } from '@playwright/test';
 
 import type { LaunchOptions } from '../../dev/launchOptions';
-import { captureScreen, clickButton, getButton, openApp, openTab, SMALL_PHONE, TABLET } from '../browser/preview';
+import {
+  captureScreen,
+  clickButton,
+  getButton,
+  openApp,
+  openTab,
+  scrollToElement,
+  SMALL_PHONE,
+  TABLET,
+} from '../browser/preview';
 
 async function openCountList(page: Page, launchOptions: LaunchOptions) {
   await openApp(page, launchOptions);
@@ -118,7 +127,7 @@ test('recount on a small phone', async ({ page }) => {
   await captureScreen(page, 'count-list-recount-small', 'Recount, 1');
 
   await openTab(page, 'Dashboard');
-  await getButton(page, 'Start recount').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToElement(getButton(page, 'Start recount'), 'center');
   await captureScreen(page, 'recount-card-small', '1 item to recount');
 });
 

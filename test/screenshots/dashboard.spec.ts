@@ -1,15 +1,11 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { SAMPLE_FACTORIES } from '../../dev/samples';
 import { FEATURED_ITEMS } from '../../dev/samples/groceryItems';
-import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE, TABLET } from '../browser/preview';
+import { captureScreen, clickButton, openApp, openTab, scrollToText, SMALL_PHONE, TABLET } from '../browser/preview';
 
 const PENDING_ITEMS = FEATURED_ITEMS.map((item) => ({ ...item, countedQty: null }));
 const MATCHING_ITEMS = FEATURED_ITEMS.map((item) => ({ ...item, countedQty: item.expectedQty }));
-
-function scrollToText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
-}
 
 test('no session', async ({ page }) => {
   await openApp(page);

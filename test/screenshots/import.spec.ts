@@ -1,9 +1,9 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { SAMPLE_FACTORIES, type SampleName } from '../../dev/samples';
 import { toUnits } from '../../src/domain/quantity';
 import { pickFile } from '../browser/importing';
-import { captureScreen, clickButton, getButton, openApp, SMALL_PHONE } from '../browser/preview';
+import { captureScreen, clickButton, getButton, openApp, scrollToText, SMALL_PHONE } from '../browser/preview';
 import { buildWorkbook } from '../support/importFiles';
 
 function buildSampleWorkbook(sampleName: SampleName, extraRows: unknown[][] = []) {
@@ -15,10 +15,6 @@ function buildSampleWorkbook(sampleName: SampleName, extraRows: unknown[][] = []
   return buildWorkbook({ Products: [['Item code', 'Description', 'Qty on hand'], ...rows, ...extraRows] });
 }
 
-function scrollToTop(page: Page, text: string | RegExp) {
-  return page.getByText(text).evaluate((element) => element.scrollIntoView());
-}
-
 test('import preview', async ({ page }) => {
   await openApp(page);
   const workbook = buildSampleWorkbook('grocery', [['', 'Basil pesto 190 g', 36]]);
@@ -26,12 +22,12 @@ test('import preview', async ({ page }) => {
   await captureScreen(page, 'import-preview', 'Columns found');
 
   await page.getByRole('radio', { name: 'First 20 rows' }).click();
-  await scrollToTop(page, 'Columns found');
+  await scrollToText(page, 'Columns found');
   await captureScreen(page, 'import-rows', 'Penne rigate 500 g');
 
   await pickFile(page, 'Change file', 'row-errors.csv');
   await clickButton(page, 'Use barcode or name as SKU');
-  await scrollToTop(page, /^Expected quantities come from/);
+  await scrollToText(page, /^Expected quantities come from/);
   await captureScreen(page, 'import-errors', '3 rows have no SKU');
 
   await pickFile(page, 'Change file', 'location-columns.csv');
@@ -114,6 +110,6 @@ test('import on a small phone', async ({ page }) => {
   );
   await captureScreen(page, 'import-small', 'Columns found');
 
-  await scrollToTop(page, 'Items (3)');
+  await scrollToText(page, 'Items (3)');
   await captureScreen(page, 'import-small-rows', '9,999,998.999');
 });

@@ -1,9 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
-import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE, TABLET } from '../browser/preview';
+import { captureScreen, clickButton, openApp, openTab, scrollToText, SMALL_PHONE, TABLET } from '../browser/preview';
 
 function scrollToEnd(page: Page) {
-  return page.getByText(/^ShelfTally \d/).evaluate((version) => version.scrollIntoView());
+  return scrollToText(page, /^ShelfTally \d/);
 }
 
 test('settings of a free user', async ({ page }) => {

@@ -2,10 +2,10 @@ import { test, type Page } from '@playwright/test';
 
 import { SAMPLE_FACTORIES } from '../../dev/samples';
 import { MAX_UNIT_COST } from '../../src/domain/money';
-import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE } from '../browser/preview';
+import { captureScreen, clickButton, openApp, openTab, scrollToElement, SMALL_PHONE } from '../browser/preview';
 
 async function scrollToValueCard(page: Page) {
-  await page.getByLabel(/^Shortage: /).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToElement(page.getByLabel(/^Shortage: /), 'center');
 }
 
 test('variance by severity on a small phone', async ({ page }) => {
