@@ -11,6 +11,7 @@ import { EXAMPLE_SUPPORT_EMAILS } from './exampleSupportEmails';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeDiagnostics } from './fakeDiagnostics';
 import type { LaunchOptions } from './launchOptions';
+import { pausedScheduler } from './pausedScheduler';
 import { unencryptedDatabaseOpener } from './unencryptedDatabaseOpener';
 
 export interface DevDependencies extends AppDependencies {
@@ -40,5 +41,6 @@ export function createDevDependencies(launchOptions: LaunchOptions): DevDependen
     diagnostics: createFakeDiagnostics(launchOptions.crashingScreenName),
     fakeOdoo,
     httpClient: createExampleHttpClient(fakeOdoo, deviceDependencies.httpClient),
+    scheduler: launchOptions.pauseTimers ? pausedScheduler : deviceDependencies.scheduler,
   };
 }

@@ -15,6 +15,8 @@ export interface LaunchOptions extends DatabaseFaults {
   /** The emulated text size setting. 2 is 200%. */
   fontScale?: number;
   hideControls?: boolean;
+  /** No UI timer fires, so a snackbar stays until it is dismissed. */
+  pauseTimers?: boolean;
 }
 
 /** Reads the JSON in the page's `launch` query parameter. */

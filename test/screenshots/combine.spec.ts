@@ -54,7 +54,7 @@ test('restore preview', async ({ page }) => {
 });
 
 test('combine counts', async ({ page }) => {
-  await openApp(page, { sessions: ['grocery'] });
+  await openApp(page, { sessions: ['grocery'], pauseTimers: true });
   await openCombine(page, 'grocery');
   await page
     .getByRole('radio', { name: /^Add both/ })

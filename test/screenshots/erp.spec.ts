@@ -8,7 +8,7 @@ import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE } from '../br
 const RICE_PRODUCT_ID = 4;
 
 async function openSyncScreen(page: Page, seed: Partial<ErpSessionSeed> = {}) {
-  await openApp(page, { subscription: 'active', sessions: [{ erpLogin: 'manager', ...seed }] });
+  await openApp(page, { subscription: 'active', sessions: [{ erpLogin: 'manager', ...seed }], pauseTimers: true });
   await clickButton(page, /^ERP sync/);
 }
 

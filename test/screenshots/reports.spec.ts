@@ -17,7 +17,7 @@ test('reports of a premium user', async ({ page, browser }) => {
 });
 
 test('PDF preview, progress and failure', async ({ page }) => {
-  await openApp(page, { subscription: 'active', sessions: ['grocery'] });
+  await openApp(page, { subscription: 'active', sessions: ['grocery'], pauseTimers: true });
   await openReportPreview(page, 'PDF');
   await captureScreen(page, 'report-preview-pdf', 'Executive summary');
 
