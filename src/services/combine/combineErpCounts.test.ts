@@ -5,6 +5,7 @@ import { buildCsv } from '../backup/buildCsv';
 import type { ProductScope } from '../erp/import/buildErpItems';
 import { syncSession } from '../erp/syncSession';
 import { listSessionItems } from '../items/listSessionItems';
+import { addManualItem } from '../items/manualItems';
 import { selectSession } from '../sessions/selectSession';
 import { combineCounts } from './combineCounts';
 
@@ -108,5 +109,24 @@ describe('an ERP item that only the sender has imported', () => {
     await receiver.applyCounts();
 
     expect(sender.getStock(2)).toBe(3);
+  });
+});
+
+describe('an item that the sender added by hand', () => {
+  it("gives its count to the receiver's ERP item with that SKU and location", async () => {
+    const sender = await createErpSession();
+    const { locationName } = await sender.getItem(1);
+    const fields = { sku: 'SKU-2', name: 'Found', barcode: null, unit: '', locationName, expectedQty: 0 };
+    await addManualItem(sender.context, sender.sessionId, fields);
+    await sender.saveCount(2, 3);
+    sender.odoo.state.products.push({ id: 2, name: 'Product 2', sku: 'SKU-2' });
+    const receiver = await importReceiver(sender);
+
+    await receiver.combineSenderFile();
+
+    expect(await receiver.listItems()).toMatchObject([
+      { erpProductId: 1 },
+      { erpProductId: 2, countedQty: toQuantity(3) },
+    ]);
   });
 });
