@@ -61,6 +61,22 @@ describe('importing a product list', () => {
     expect(screen.getByRole('button', { name: 'Import 10 items' })).toBeOnTheScreen();
   });
 
+  it('includes every incomplete product in one tap', async () => {
+    await openPreview('stock.csv', 'sku,name,qty\n,Gift box,\nB,Blank,\nN,Negative,-3');
+
+    await pressButton('Include');
+
+    expect(screen.getByRole('button', { name: 'Import 3 items' })).toBeOnTheScreen();
+  });
+
+  it('still skips duplicates and totals when the incomplete products are included', async () => {
+    await openPreview('stock.csv', 'sku,name,qty\nB,Blank,\nA,Apples,2\nA,Apples,3\nTotal,,5');
+
+    await pressButton('Include');
+
+    expect(screen.getByRole('button', { name: 'Import 2 items, skip 2' })).toBeOnTheScreen();
+  });
+
   it('lets a free user switch to another quantity column', async () => {
     const context = await openPreview('stock.csv', 'SKU,On hand,Available\nA,9,7');
 

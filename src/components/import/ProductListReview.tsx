@@ -10,6 +10,7 @@ import { Chip, ChipRow } from '../ui/Chip';
 import { ScreenScrollView } from '../ui/Screen';
 import { ColumnsSection } from './ColumnsSection';
 import { ConfirmFooter } from './ConfirmFooter';
+import { IncompleteRowsNotice } from './IncompleteRowsNotice';
 import { LocationsSection } from './LocationsSection';
 import { MappingSuggestion } from './MappingSuggestion';
 import { MergeSummary } from './MergeSummary';
@@ -65,6 +66,7 @@ export function ProductListReview(props: ReviewProps<ProductListFile>): ReactEle
                 { count: rejectedRowCount, label: t('importer.summary.errors'), icon: 'alert-circle', tone: 'red' },
               ]}
             />
+            <IncompleteRowsNotice preview={preview} />
             {targetSession && <MergeSummary sessionId={targetSession.id} items={items} />}
             <ColumnsSection preview={preview} isExpectedHidden={isExpectedHidden} />
             <LocationsSection preview={preview} />

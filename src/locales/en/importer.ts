@@ -29,6 +29,10 @@ export const importer = {
     sheetRows: 'Sheet “{{sheetName}}” · {{rows}}',
   },
   summary: { ready: 'ready', errors: 'with errors' },
+  incompleteRows: {
+    message: 'Products with no SKU, or an empty or negative quantity, can still be counted.',
+    include: 'Include',
+  },
   fields: {
     sku: 'SKU',
     name: 'Name',

@@ -30,6 +30,9 @@ const FIX_CODES = [
 /** A cause for which the preview offers a fix. */
 export type FixCode = (typeof FIX_CODES)[number];
 
+/** The causes of a row that is a product but lacks a usable SKU or quantity. Their fixes need no judgement. */
+export const INCOMPLETE_ROW_CODES: readonly FixCode[] = ['missing_sku', 'blank_quantity', 'negative_quantity'];
+
 export interface RowIssue {
   code: RowIssueCode;
   rowNumber: number;
@@ -51,6 +54,10 @@ export function isFixCode(code: RowIssueCode): code is FixCode {
 
 export function isWarningCode(code: RowIssueCode): boolean {
   return ROW_WARNING_CODES.some((warningCode) => warningCode === code);
+}
+
+export function isSkippedIncompleteRow({ code, isFixable, isFixed }: RowIssue): boolean {
+  return isFixable && !isFixed && INCOMPLETE_ROW_CODES.some((fixCode) => fixCode === code);
 }
 
 export function countRejectedRows(issues: readonly RowIssue[]): number {
