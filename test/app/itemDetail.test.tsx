@@ -113,6 +113,14 @@ describe('typing 24 after an earlier 6', () => {
     expect(await readCountedQty()).toBe(toQuantity(expectedUnits));
   });
 
+  it('shows the variance of the sum', async () => {
+    await openItemDetail({ ...COUNTED_ITEM, expectedQty: toQuantity(32) });
+
+    await pressKeys('24');
+
+    expect(screen.getByText(/^−2 · 6\.\d%$/)).toBeOnTheScreen();
+  });
+
   it('neither adds nor replaces on Enter', async () => {
     const { readCountedQty } = await openItemDetail(COUNTED_ITEM);
     await pressKeys('24');

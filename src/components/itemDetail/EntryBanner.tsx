@@ -15,7 +15,7 @@ interface EntryBannerProps {
   onSubmit: () => void;
 }
 
-/** The stored count until the user types, and from then on the typed quantity with its variance. */
+/** The stored count until the user types, and from then on the typed quantity with the resulting variance. */
 export function EntryBanner({ item, form, isExpectedHidden, onSubmit }: EntryBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatQuantity } = useFormatters();
@@ -25,7 +25,7 @@ export function EntryBanner({ item, form, isExpectedHidden, onSubmit }: EntryBan
 
   function getCaption(): string {
     if (isStoredCountShown && item.countedAt !== null) return formatDateTime(item.countedAt);
-    if (form.saveChoice) return t('itemDetail.addOrReplace');
+    if (form.saveChoice) return t('itemDetail.totalIfAdded', { quantity: formatQuantity(form.saveChoice.addedQty) });
     return isEmpty ? t('itemDetail.hint') : item.unit;
   }
 

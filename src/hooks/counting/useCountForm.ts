@@ -29,7 +29,7 @@ export interface CountForm {
   entry: CountEntry;
   /** `null` while the entry is empty or invalid. */
   entryQty: Quantity | null;
-  /** The item's quantities, with the entry in place of the stored count once the user types. */
+  /** The item's quantities, with the result of the primary save button once the user types. */
   quantities: ItemQuantities;
   saveChoice: SaveChoice | null;
   errorText: string | undefined;
@@ -66,6 +66,8 @@ export function useCountForm(item: Item): CountForm {
   const entry = { text, isTotal };
   const entryContext = { baseQty: getBaseQuantity(item), decimalSeparator };
   const entryQty = getEntryQuantity(entry, decimalSeparator);
+  const saveChoice = getSaveChoice(entry, entryContext);
+  const resultQty = saveChoice?.addedQty ?? entryQty;
   const annotation = { note, varianceReason };
   const { errors, isSubmitted } = formState;
   // An expression is incomplete after each operator key, which is an error only when the user saves it.
@@ -74,8 +76,8 @@ export function useCountForm(item: Item): CountForm {
   return {
     entry,
     entryQty,
-    quantities: { expectedQty: item.expectedQty, countedQty: text === '' ? item.countedQty : entryQty },
-    saveChoice: getSaveChoice(entry, entryContext),
+    quantities: { expectedQty: item.expectedQty, countedQty: text === '' ? item.countedQty : resultQty },
+    saveChoice,
     errorText: isErrorSuppressed ? undefined : errors.text?.message,
     annotation,
     isDirty: text !== '' || !isSameAnnotation(annotation, item),

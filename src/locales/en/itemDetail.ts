@@ -18,7 +18,7 @@ export const itemDetail = {
   resetShort: 'Reset',
   skip: 'Skip',
   saveAndNext: 'Save and next',
-  addOrReplace: 'Add it, or replace?',
+  totalIfAdded: 'Makes {{quantity}} if added',
   add: 'Add: {{quantity}}',
   replace: 'Replace: {{quantity}}',
   unsaved: "What you entered for {{name}} hasn't been saved.",
