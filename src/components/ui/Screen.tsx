@@ -7,17 +7,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useBottomInset, useTabBarInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
+import { hideConfirmation } from '../../store/snackbarStore';
 
 interface ContainerProps {
   children: ReactNode;
 }
 
-/** The root of every screen: background, top safe area and side margins. */
+/**
+ * The root of every screen: background, top safe area and side margins.
+ * A touch hides a confirmation in the snackbar, which covers the header's buttons.
+ */
 export function Screen({ children }: ContainerProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      onTouchStart={hideConfirmation}
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <View style={styles.column}>{children}</View>
     </View>
   );
