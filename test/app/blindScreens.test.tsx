@@ -1,86 +1,42 @@
 import { screen } from '@testing-library/react-native';
 
-import { toUnitCost } from '../../src/domain/money';
-import type { CountMode } from '../../src/domain/session';
-import { findItemRow, openItem, pressKeys } from '../support/counting';
-import { openHistory, openSessionsSheet } from '../support/dashboard';
-import { importFromMenu } from '../support/importing';
-import { buildItemSeed } from '../support/itemSeeds';
+import { ONE_ITEM_PER_STATUS } from '../support/itemSeeds';
 import { queryAllByTextOrLabel } from '../support/queries';
-import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
-import { openScanner } from '../support/scanner';
-import type { TestContext } from '../support/testSession';
+import { openTab, renderApp } from '../support/renderApp';
+import { HIDDEN_VALUE_PATTERN, listScreenOpeners, SCREEN_OPENERS_BY_ROUTE } from '../support/screenOpeners';
 
-const ITEMS = [
-  { ...buildItemSeed('Olive oil', 7351, 12), unitCost: toUnitCost(1) },
-  { ...buildItemSeed('Sea salt', 7351), unitCost: toUnitCost(1) },
-];
+const { Variance: varianceOpeners, ...blindOpenersByRoute } = SCREEN_OPENERS_BY_ROUTE;
 
-// Matches the expected quantity, every difference and value that these tests produce, their percentage and severity.
-const HIDDEN_VALUE_PATTERN = /7,?3\d\d|99\.\d%|critical/i;
-
-const SCREEN_OPENERS: Record<string, (context: TestContext) => Promise<unknown>> = {
-  Dashboard: () => screen.findByText('Sea salt'),
-  'Sessions sheet': openSessionsSheet,
-  History: openHistory,
-  'Count list': async () => {
-    await openTab('Count');
-    await findItemRow('Olive oil');
-  },
-  'Item Detail of a counted item': () => openItem('Olive oil'),
-  'Item Detail during entry': async () => {
-    await openItem('Sea salt');
-    await pressKeys('12');
-  },
-  'item history': async () => {
-    await openItem('Olive oil');
-    await pressButton('Item history');
-  },
-  'Reports tab': () => openTab('Reports'),
-  'report preview': async () => {
-    await openTab('Reports');
-    await pressButton('Preview and share');
-    await screen.findByRole('button', { name: 'Share CSV' });
-  },
-  'merge preview': (context) =>
-    importFromMenu(context, 'Update from spreadsheet', 'sku,name,expected_qty\nSKU-1,Olive oil,7360'),
-};
-
-function getAppOptions(countMode: CountMode) {
-  return { items: ITEMS, session: { countMode }, subscription: 'active' as const };
-}
-
-/** Searches texts and accessibility labels, including those of covered screens. */
-async function countHiddenValueMatches() {
-  await flushUpdates();
-  return queryAllByTextOrLabel(HIDDEN_VALUE_PATTERN, { includeHiddenElements: true }).length;
+/** Searches texts, input values and accessibility labels and hints, including those of covered screens. */
+function countHiddenValueMatches() {
+  const options = { includeHiddenElements: true };
+  return [
+    ...queryAllByTextOrLabel(HIDDEN_VALUE_PATTERN, options),
+    ...screen.queryAllByDisplayValue(HIDDEN_VALUE_PATTERN, options),
+    ...screen.queryAllByHintText(HIDDEN_VALUE_PATTERN, options),
+  ].length;
 }
 
 describe('a standard session', () => {
-  it('renders text that matches HIDDEN_VALUE_PATTERN', async () => {
-    await renderApp(getAppOptions('standard'));
+  it.each(Object.entries(varianceOpeners))('matches HIDDEN_VALUE_PATTERN: %s', async (_name, openScreen) => {
+    await openScreen('standard');
 
-    await openItem('Olive oil');
-
-    expect(await countHiddenValueMatches()).toBeGreaterThan(0);
+    expect(countHiddenValueMatches()).toBeGreaterThan(0);
   });
 });
 
 describe('a blind session', () => {
-  it.each(Object.entries(SCREEN_OPENERS))('renders no expected quantity on the %s', async (_screenName, openScreen) => {
-    const context = await renderApp(getAppOptions('blind'));
+  it.each(listScreenOpeners(blindOpenersByRoute))('renders no expected quantity: %s', async (_name, openScreen) => {
+    await openScreen('blind');
 
-    await openScreen(context);
-
-    expect(await countHiddenValueMatches()).toBe(0);
+    expect(countHiddenValueMatches()).toBe(0);
   });
 
-  it('renders no expected quantity after a scan', async () => {
-    const { scanWithCamera } = await openScanner(getAppOptions('blind'));
+  it.each(['Dashboard', 'Reports'] as const)('has no link to the Variance table on the %s tab', async (tabName) => {
+    await renderApp({ items: ONE_ITEM_PER_STATUS, session: { countMode: 'blind' }, subscription: 'active' });
 
-    await scanWithCamera('SKU-1');
+    await openTab(tabName);
 
-    await screen.findByRole('button', { name: /^Undo/ });
-    expect(await countHiddenValueMatches()).toBe(0);
+    expect(screen.queryByRole('button', { name: /variance|see table|by value/i })).toBeNull();
   });
 });
