@@ -41,6 +41,15 @@ describe('Add item', () => {
     });
   });
 
+  it.each([
+    ['Name', 'TR-100'],
+    ['SKU', 'Truffle oil'],
+  ])('focuses %s when the search %p fills the other required field', async (label, searchText) => {
+    await openAddItem(searchText);
+
+    expect(await screen.findByLabelText(label)).toHaveProp('autoFocus', true);
+  });
+
   it('lists the new item with expectedQty=0 after it is counted', async () => {
     await openAddItem('Truffle oil');
     await fillFields({ SKU: 'TR-100' });

@@ -14,7 +14,10 @@ interface ItemFieldsProps {
 
 type ReturnKeyProps = Pick<TextInputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
 
-export function ItemFields({ form: { control, focusField }, isExpectedHidden }: ItemFieldsProps): ReactElement {
+export function ItemFields({
+  form: { control, autoFocusField, focusField },
+  isExpectedHidden,
+}: ItemFieldsProps): ReactElement {
   const { t } = useTranslation();
 
   function getReturnKeyProps(nextField: keyof ItemFormValues): ReturnKeyProps {
@@ -23,11 +26,18 @@ export function ItemFields({ form: { control, focusField }, isExpectedHidden }: 
 
   return (
     <Card style={styles.fields}>
-      <FormField control={control} name="name" label={t('countList.form.name')} {...getReturnKeyProps('sku')} />
+      <FormField
+        control={control}
+        name="name"
+        label={t('countList.form.name')}
+        autoFocus={autoFocusField === 'name'}
+        {...getReturnKeyProps('sku')}
+      />
       <FormField
         control={control}
         name="sku"
         label={t('countList.form.sku')}
+        autoFocus={autoFocusField === 'sku'}
         autoCapitalize="characters"
         autoCorrect={false}
         {...getReturnKeyProps('barcode')}

@@ -10,9 +10,13 @@ import { useFormatters } from '../useFormatters';
 
 export type ItemFormValues = Record<keyof ManualItemFields, string>;
 
+const REQUIRED_FIELDS = ['name', 'sku'] as const;
+
 export interface ItemFormState {
   control: Control<ItemFormValues>;
   isDirty: boolean;
+  /** The first required field that starts empty. */
+  autoFocusField: keyof ItemFormValues | undefined;
   focusField: (name: keyof ItemFormValues) => void;
   submitForm: (onValid: (fields: ManualItemFields) => void) => void;
 }
@@ -37,6 +41,7 @@ export function useItemForm(initialFields: Partial<ManualItemFields>): ItemFormS
   return {
     control,
     isDirty: formState.isDirty,
+    autoFocusField: REQUIRED_FIELDS.find((name) => !initialFields[name]),
     focusField: setFocus,
     submitForm: (onValid) => void handleSubmit((values) => onValid(toItemFields(values, decimalSeparator)))(),
   };
