@@ -22,17 +22,19 @@ export function MissingColumnsCard({ missingColumns, text, ...props }: MissingCo
   const { mapping, toggleFix } = props.preview;
   const fixCode = missingColumns === 'quantity' ? 'blank_quantity' : 'missing_sku';
   const isFixable = fixCode === 'blank_quantity' || mapping.name !== null || mapping.barcode !== null;
+  const isFixPrimary = isFixable && isLocked;
   return (
     <>
       <StateCard icon="columns" tone="yellow" {...text}>
         <Button
+          variant={isFixPrimary ? 'secondary' : 'primary'}
           label={t('importer.columns.map')}
           badgeLabel={isLocked ? t('common.premium') : undefined}
           onPress={openSheet}
         />
         {isFixable && (
           <Button
-            variant="secondary"
+            variant={isFixPrimary ? 'primary' : 'secondary'}
             label={t(`importer.fixes.${fixCode}.action`)}
             onPress={() => toggleFix(fixCode)}
           />

@@ -15,6 +15,7 @@ describe('column detection', () => {
     'Artikelcode,Omschrijving,Voorraad',
     '*ItemCode,ItemName,Quantity',
     'Item,Item Name,Balance Qty',
+    'PIP code,Description,On hand',
     'Part #,Item,Qty (pcs)',
     'SKU (required),Name (optional),Quantity (required)',
   ])('finds the SKU, name and quantity in %p', async (headerLine) => {

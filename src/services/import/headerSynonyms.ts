@@ -15,6 +15,7 @@ const HEADER_SYNONYMS: Record<HeaderRole, string> = {
     código de producto, código del producto, código de artículo, código artículo, code article, code produit,
     référence produit, référence article, artikelnummer, artikelnr, art nr, produktnummer, materialnummer,
     codice articolo, codice prodotto, cod articolo, código do produto, código do artigo, artikelcode, productnummer,
+    drug code, pip code, ndc, pzn, pharmazentralnummer, code cip, código nacional, codice aic,
     reference, referencia, riferimento, referentie, ref, code, código, codice, cod, clave, plu,
     item id, product id, inventory id, item, article, artículo, artikel, articolo, artigo, id`,
   name: `
