@@ -58,7 +58,7 @@ export const countList = {
     unmark: 'Cancel recount',
     unmarkShort: 'Unmark',
     suggestionTitle: 'Check before you report',
-    suggestionMessage: 'A second count tells a miscount from a real difference.',
+    suggestionMessage: 'A second count shows whether a difference is real.',
     markedTitle_one: '{{count, number}} item to recount',
     markedTitle_other: '{{count, number}} items to recount',
     markedMessage: 'Each first count stands until you replace it.',

@@ -45,7 +45,7 @@ export const dashboard = {
     critical: {
       more_one: '{{count, number}} more critical item',
       more_other: '{{count, number}} more critical items',
-      rule: 'Over {{orangeMax}}% off',
+      rule: 'Variance over {{orangeMax}}%',
     },
     pending: {
       more_one: '{{count, number}} more item to count',
@@ -55,7 +55,7 @@ export const dashboard = {
     oversized: {
       more_one: '{{count, number}} more large variance',
       more_other: '{{count, number}} more large variances',
-      rule: '{{yellowMax}}–{{orangeMax}}% off',
+      rule: 'Variance of {{yellowMax}}–{{orangeMax}}%',
     },
     none: {
       title: 'Nothing needs attention',
@@ -66,7 +66,7 @@ export const dashboard = {
   nextSteps: { title: 'Next steps', report: 'Share a report', reportDescription: 'As a spreadsheet or a PDF' },
   varianceTable: { title: 'Variance table', description: 'Expected and counted, side by side' },
   lock: {
-    title: 'See what is off as you count',
+    title: 'See what differs as you count',
     message: 'Progress, accuracy, a severity chart and the items that need attention first.',
     action: 'Unlock charts and alerts',
   },

@@ -56,7 +56,7 @@ export const importer = {
       sku: 'No SKU column found',
       quantity: 'No quantity column found',
       both: 'No SKU or quantity column found',
-      message: 'The headings in this file are: {{headers}}. Map the columns, or start from the template.',
+      message: 'The headings in this file are: {{headers}}. Map the columns, or rename them as in the template.',
     },
     quantityColumn: {
       title: 'Which column is the expected quantity?',

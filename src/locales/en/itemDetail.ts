@@ -8,7 +8,7 @@ export const itemDetail = {
   expectedLabel: 'Expected: {{quantity}}',
   blindCount: 'Blind count',
   quantityLabel: 'Counted quantity',
-  hint: 'Try 3 × 12 + 2',
+  hint: 'Cases? Try 3 × 12 + 2',
   decrement: '−1',
   decrementLabel: 'Subtract 1',
   increment: '+1',

@@ -9,7 +9,7 @@ export const paywall = {
     },
     analytics: {
       title: 'Charts and alerts',
-      summary: 'See what is off while you count',
+      summary: 'See what differs while you count',
       description: 'Follow progress and accuracy, and see which items need attention first.',
     },
     filters: {

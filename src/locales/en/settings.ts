@@ -9,7 +9,7 @@ export const settings = {
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   counting: {
     title: 'Counting',
-    rapidScan: 'Rapid scan',
+    rapidScan: 'Rapid scan mode',
     rapidScanHint: 'Each scan adds 1 to the count',
     scanSound: 'Scan sound',
     scanSoundHint: 'Beep when a code is read',
