@@ -118,6 +118,9 @@ export const FONTS = {
   extraBold: 'Inter_800ExtraBold',
 } as const;
 
+/** How far text grows with the system text size. */
+export const MAX_FONT_SCALES = { scrolling: 2, fixed: 1.3 } as const;
+
 export const TEXT_VARIANTS = {
   quantity: { fontFamily: FONTS.extraBold, fontSize: 46, lineHeight: 54, letterSpacing: -1 },
   display: { fontFamily: FONTS.extraBold, fontSize: 38, lineHeight: 46, letterSpacing: -0.8 },

@@ -11,7 +11,7 @@ import { Platform, View, type AccessibilityRole } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
 import { Touchable } from '../components/ui/Touchable';
-import { RADIUS, SHADOWS, SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SHADOWS, SIZES, SPACING } from '../constants/theme';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../hooks/useTabBarInset';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
@@ -58,7 +58,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
               style={styles.tab}
             >
               <HugeiconsIcon icon={icon} size={24} strokeWidth={isSelected ? 2 : 1.6} color={tones[tone].text} />
-              <AppText variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <AppText variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
                 {label}
               </AppText>
             </Touchable>

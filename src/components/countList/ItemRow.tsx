@@ -7,12 +7,15 @@ import type { Item } from '../../domain/item';
 import { joinDetails } from '../../domain/itemText';
 import { useStatusBadge } from '../../hooks/items/useStatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { buildAccessibilityLabel } from '../ui/accessibilityLabel';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+
+const DOT_SIZE = 10;
 
 interface ItemRowProps {
   item: Item;
@@ -25,6 +28,7 @@ export const ItemRow = memo(function ItemRow({ item, isExpectedHidden, onPress }
   const { formatQuantity } = useFormatters();
   const { tones } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const badge = useStatusBadge(item, isExpectedHidden);
   const isCounted = item.countedQty !== null;
   const isMarked = item.recountRequestedAt !== null;
@@ -43,7 +47,11 @@ export const ItemRow = memo(function ItemRow({ item, isExpectedHidden, onPress }
   ];
 
   return (
-    <Card aria-label={buildAccessibilityLabel(labelParts)} onPress={() => onPress(item)} style={styles.row}>
+    <Card
+      aria-label={buildAccessibilityLabel(labelParts)}
+      onPress={() => onPress(item)}
+      style={[styles.row, isLargeText && styles.wrappingRow]}
+    >
       <View
         testID="severity-dot"
         style={[styles.dot, isCounted ? { backgroundColor: tones[badge.tone].fill } : styles.pendingDot]}
@@ -60,7 +68,7 @@ export const ItemRow = memo(function ItemRow({ item, isExpectedHidden, onPress }
           {item.note !== '' && <Icon name="message-square" size={13} color="neutral" />}
         </View>
       </View>
-      <View style={styles.figures}>
+      <View style={isLargeText ? styles.figureLine : styles.figureColumn}>
         <View style={styles.quantities}>
           <AppText variant="section">{countedText}</AppText>
           {expectedText !== null && <AppText variant="secondary" color="neutral">{`/ ${expectedText}`}</AppText>}
@@ -80,13 +88,23 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.pill },
   pendingDot: { borderWidth: 1.5, borderColor: colors.textSecondary },
   texts: { flex: 1, gap: SPACING.xs },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   detailsText: { flexShrink: 1 },
-  figures: { maxWidth: '46%', alignItems: 'flex-end', gap: 2 },
+  figureLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: DOT_SIZE + SPACING.md,
+  },
+  figureColumn: { maxWidth: '46%', alignItems: 'flex-end', gap: 2 },
   quantities: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -9,6 +9,7 @@ import type { ItemListQuery } from '../../domain/itemList';
 import { joinDetails } from '../../domain/itemText';
 import { useStatusBadge } from '../../hooks/items/useStatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { buildAccessibilityLabel } from '../ui/accessibilityLabel';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -21,6 +22,7 @@ export function ActionItemRow({ item, icon }: { item: Item; icon: IconName }): R
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const badge = useStatusBadge(item, false);
   const isPending = item.countedQty === null;
   const subtitle = isPending
@@ -43,11 +45,11 @@ export function ActionItemRow({ item, icon }: { item: Item; icon: IconName }): R
     >
       <IconTile icon={icon} tone={badge.tone} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
           {item.name}
         </AppText>
         <View style={styles.details}>
-          <AppText variant="secondary" color="neutral" numberOfLines={2} style={styles.subtitle}>
+          <AppText variant="secondary" color="neutral" style={isLargeText ? styles.wideSubtitle : styles.subtitle}>
             {subtitle}
           </AppText>
           <Badge {...badge} />
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   subtitle: { flexGrow: 1, flexBasis: 120 },
+  wideSubtitle: { width: '100%' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

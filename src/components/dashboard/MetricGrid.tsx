@@ -65,4 +65,4 @@ function MetricRow({ metrics, totals }: { metrics: readonly Metric[]; totals: St
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.md } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md } });

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../constants/theme';
 import { getItemCount, type StatusTotals } from '../../domain/summary';
 import { ASCENDING_SEVERITIES, type Severity } from '../../domain/variance';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { THRESHOLD_VALUES } from '../../locales/severityRange';
-import { AppText, MAX_FONT_SCALE } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -39,10 +40,16 @@ export function SeverityChart({ totals }: { totals: StatusTotals }): ReactElemen
 function SeverityBar({ severity, totals }: { severity: Severity; totals: StatusTotals }): ReactElement {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.scrolling);
+  const isLargeText = useIsLargeText();
   const label = t(`dashboard.chart.${severity}`, THRESHOLD_VALUES);
   const itemCount = totals[severity];
   const fraction = itemCount === 0 ? 0 : itemCount / getItemCount(totals, 'counted');
+  const bar = (
+    <View aria-hidden style={isLargeText ? styles.wideBar : styles.bar}>
+      <ProgressBar label={label} fraction={fraction} tone={severity} height={BAR_HEIGHT} />
+    </View>
+  );
   return (
     <View
       accessible
@@ -53,18 +60,24 @@ function SeverityBar({ severity, totals }: { severity: Severity; totals: StatusT
       <AppText variant="secondary" color="neutral" style={{ width: LABEL_WIDTH * fontScale }}>
         {label}
       </AppText>
-      <View aria-hidden style={styles.bar}>
-        <ProgressBar label={label} fraction={fraction} tone={severity} height={BAR_HEIGHT} />
-      </View>
+      {!isLargeText && bar}
       <AppText variant="label" align="right" isTabular style={{ width: ITEM_COUNT_WIDTH * fontScale }}>
         {formatInteger(itemCount)}
       </AppText>
+      {isLargeText && bar}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingTop: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   bar: { flex: 1 },
+  wideBar: { width: '100%' },
 });

@@ -57,5 +57,5 @@ export function SyncOverview({ onSelectMode, ...sectionProps }: SyncOverviewProp
 const styles = StyleSheet.create({
   modes: { gap: SPACING.sm },
   modeHelp: { paddingHorizontal: SPACING.xs },
-  metrics: { flexDirection: 'row', gap: SPACING.sm },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -60,10 +60,11 @@ function ColumnRow({ field, headers }: { field: ImportField; headers: readonly s
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.lg,
+    columnGap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  header: { flex: 1 },
+  header: { flexGrow: 1, maxWidth: '100%' },
 });

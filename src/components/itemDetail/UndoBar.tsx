@@ -22,10 +22,10 @@ export function UndoBar({ savedChange, onUndo }: UndoBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <View accessible style={styles.texts}>
-        <AppText variant="label" color="green" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" color="green" numberOfLines={1}>
           {getSummary(savedChange)}
         </AppText>
-        <AppText variant="caption" color="neutral" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="caption" color="neutral" numberOfLines={1}>
           {savedChange.item.name}
         </AppText>
       </View>

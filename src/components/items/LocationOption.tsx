@@ -33,7 +33,7 @@ export function LocationOption({ name, totals, isSelected, onPress }: LocationOp
         <AppText variant="bodyStrong" style={styles.name}>
           {name}
         </AppText>
-        <AppText variant="secondary" color="neutral" align="right" style={styles.progress}>
+        <AppText variant="secondary" color="neutral">
           {progressText}
         </AppText>
       </View>
@@ -50,7 +50,6 @@ export function LocationOption({ name, totals, isSelected, onPress }: LocationOp
 const useStyles = createStylesHook(({ colors }) => ({
   option: { gap: SPACING.sm, marginBottom: SPACING.sm, paddingVertical: SPACING.md },
   selected: { borderColor: colors.primary },
-  texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
-  progress: { maxWidth: '60%' },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flex: 1, minWidth: '35%' },
 }));

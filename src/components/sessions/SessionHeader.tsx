@@ -6,6 +6,7 @@ import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import type { CountSession } from '../../domain/session';
 import { useSessionStatusText } from '../../hooks/sessions/useSessionStatusText';
 import { AppText } from '../ui/AppText';
+import { FontScaleLimit } from '../ui/FontScaleLimit';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { SessionsSheet } from './SessionsSheet';
@@ -34,15 +35,17 @@ export function SessionHeader({ session, action }: SessionHeaderProps): ReactEle
         onPress={openSheet}
         style={styles.titleButton}
       >
-        <AppText variant="overline" color="neutral" numberOfLines={1}>
-          {statusText}
-        </AppText>
-        <View style={styles.nameRow}>
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.name}>
-            {session.name}
+        <FontScaleLimit>
+          <AppText variant="overline" color="neutral" numberOfLines={1}>
+            {statusText}
           </AppText>
-          <Icon name="chevron-down" />
-        </View>
+          <View style={styles.nameRow}>
+            <AppText role="heading" variant="title" numberOfLines={1} style={styles.name}>
+              {session.name}
+            </AppText>
+            <Icon name="chevron-down" />
+          </View>
+        </FontScaleLimit>
       </Touchable>
       {action}
       {isSheetOpen && <SessionsSheet onClose={() => setIsSheetOpen(false)} />}

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TEXT_VARIANTS, type TextVariant, type Theme, type ToneName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 /** `neutral` is secondary text, and `brand` is the colour of links. */
 export type ContentColor = 'text' | 'onPrimary' | ToneName;
@@ -12,7 +13,6 @@ export function getContentColor(theme: Theme, color: ContentColor): string {
 }
 
 // Body text doubles with the system text size. Large text grows less, as it does in the system's own styles.
-export const MAX_FONT_SCALE = 2;
 const MAX_FONT_SIZE_INCREASE = 15;
 
 export interface AppTextProps extends TextProps {
@@ -32,10 +32,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const { lineHeight, ...fontStyle } = TEXT_VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, 1 + MAX_FONT_SIZE_INCREASE / fontStyle.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, 1 + MAX_FONT_SIZE_INCREASE / fontStyle.fontSize)}
       style={[
         fontStyle,
         // A lineHeight does not shrink with the font. If the frame rounds below it, iOS shrinks the text to 4 points.

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SIZES, SPACING, type ToneName } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { buildAccessibilityLabel } from './accessibilityLabel';
 import { AppText, type ContentColor } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -36,10 +37,12 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-right" color="neutral" />,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
         <AppText variant="bodyStrong" color={titleColor} numberOfLines={maxTitleLineCount}>
           {title}
         </AppText>
@@ -60,14 +63,14 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row} {...accessibilityProps}>
+      <View style={rowStyle} {...accessibilityProps}>
         {content}
       </View>
     );
   }
   const label = buildAccessibilityLabel([title, subtitle, value]);
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={rowStyle} {...accessibilityProps}>
       {content}
     </Touchable>
   );
@@ -82,6 +85,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: SPACING.xs },
   texts: { flex: 1 },
+  wideTexts: { minWidth: '55%' },
   value: { maxWidth: '55%' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TEXT_VARIANTS, type ToneName } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -17,12 +18,18 @@ interface MetricCardProps {
   onPress?: () => void;
 }
 
-/** Takes an equal share of its row. */
+/** Takes an equal share of its row, or a whole line of it with large text. */
 export function MetricCard({ label, value, icon, tone, onPress }: MetricCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Card accessible aria-label={`${label}: ${value}`} onPress={onPress} style={styles.card}>
+    <Card
+      accessible
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.card, isLargeText && styles.wideCard]}
+    >
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View>
+      <View style={isLargeText && styles.wideTexts}>
         <AppText variant="secondary" color="neutral" numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
@@ -41,5 +48,7 @@ export function MetricCard({ label, value, icon, tone, onPress }: MetricCardProp
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
+  wideCard: { minWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  wideTexts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   value: { minHeight: TEXT_VARIANTS.title.lineHeight },
 });

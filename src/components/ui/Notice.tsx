@@ -36,10 +36,12 @@ export function Notice({ text, tone = 'neutral', icon = 'info', action }: Notice
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADIUS.input,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: '55%' },
 });

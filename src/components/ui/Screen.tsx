@@ -8,6 +8,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useBottomInset, useTabBarInset } from '../../hooks/useTabBarInset';
 import { createStylesHook } from '../../hooks/useTheme';
 import { hideConfirmation } from '../../store/snackbarStore';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface ContainerProps {
   children: ReactNode;
@@ -55,7 +56,11 @@ export function ScreenScrollView({ children }: ContainerProps): ReactElement {
 export function ScreenFooter({ children }: ContainerProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  return <View style={[styles.footer, { paddingBottom: bottomInset }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+      <FontScaleLimit>{children}</FontScaleLimit>
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

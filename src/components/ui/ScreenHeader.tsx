@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 interface HeaderProps {
@@ -23,27 +24,31 @@ export function ScreenHeader({ title, action, children }: ScreenHeaderProps): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
-      {children ?? (
-        <AppText role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
-      )}
-      <View style={styles.action}>{action}</View>
-    </View>
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+        {children ?? (
+          <AppText role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+        )}
+        <View style={styles.action}>{action}</View>
+      </View>
+    </FontScaleLimit>
   );
 }
 
 /** The header of a tab that shows no session. */
 export function TabHeader({ title, action }: HeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <AppText role="heading" variant="title" style={styles.title}>
-        {title}
-      </AppText>
-      {action}
-    </View>
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {action}
+      </View>
+    </FontScaleLimit>
   );
 }
 

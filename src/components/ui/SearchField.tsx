@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FONTS, RADIUS, SIZES, SPACING, TEXT_VARIANTS } from '../../constants/theme';
+import { FONTS, MAX_FONT_SCALES, RADIUS, SIZES, SPACING, TEXT_VARIANTS } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -31,7 +30,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,8 +20,9 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, isLargeText && styles.wrappingTrack]}>
       {segments.map(({ value, label, icon }) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? 'brand' : 'neutral';
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={SPACING.xs}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isLargeText && styles.wideSegment, isSelected && styles.selected]}
           >
             {icon && <Icon name={icon} size={15} color={color} />}
             <AppText variant="label" color={color} align="center" style={styles.label}>
@@ -52,6 +54,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.surfaceMuted,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
     flex: 1,
     minHeight: SIZES.touchTarget - 2 * SPACING.xs,
@@ -62,6 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.tile,
   },
+  wideSegment: { minWidth: '45%' },
   selected: {
     backgroundColor: colors.primaryContainer,
     borderWidth: 1,

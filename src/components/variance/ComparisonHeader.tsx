@@ -6,12 +6,14 @@ import { SPACING } from '../../constants/theme';
 import { COMPARISON_COLUMNS } from '../../domain/comparison';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
-import { comparisonStyles } from './comparisonLayout';
+import { comparisonStyles, useColumnCapacity } from './comparisonLayout';
 
 /** The column labels. Screen readers skip them, because each row's label names its figures. */
-export function ComparisonHeader(): ReactElement {
+export function ComparisonHeader(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const columnCapacity = useColumnCapacity();
+  if (columnCapacity === 0) return null;
   return (
     <View aria-hidden style={[comparisonStyles.columns, styles.header]}>
       <AppText variant="caption" color="brand" style={comparisonStyles.itemColumn}>

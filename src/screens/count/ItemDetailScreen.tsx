@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ArchivedItem } from '../../components/itemDetail/ArchivedItem';
 import { ItemCounter } from '../../components/itemDetail/ItemCounter';
 import { ItemView } from '../../components/items/ItemView';
+import { FontScaleLimit } from '../../components/ui/FontScaleLimit';
 import { Screen } from '../../components/ui/Screen';
 import { isReadOnly } from '../../domain/session';
 import { useCountSequence } from '../../hooks/counting/useCountSequence';
@@ -22,7 +23,9 @@ export function ItemDetailScreen(props: RootScreenProps<'ItemDetail'>): ReactEle
           isReadOnly(session) ? (
             <ArchivedItem item={item} />
           ) : (
-            <ItemCounter key={item.id} session={session} storedItem={item} sequence={sequence} />
+            <FontScaleLimit>
+              <ItemCounter key={item.id} session={session} storedItem={item} sequence={sequence} />
+            </FontScaleLimit>
           )
         }
       </ItemView>

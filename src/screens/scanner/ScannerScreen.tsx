@@ -13,6 +13,7 @@ import { ScannerPanel } from '../../components/scanner/ScannerPanel';
 import { hasTextInput, ScannerSheets, type ScannerSheet } from '../../components/scanner/ScannerSheets';
 import { ScannerToolbar } from '../../components/scanner/ScannerToolbar';
 import { ActiveSessionView } from '../../components/sessions/ActiveSessionView';
+import { FontScaleLimit } from '../../components/ui/FontScaleLimit';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { StateCard } from '../../components/ui/StateCard';
@@ -28,7 +29,9 @@ export function ScannerScreen(): ReactElement {
   return (
     <PremiumScreenGuard feature="scanner" title={title}>
       {session && !isReadOnly(session) ? (
-        <SessionScanner key={session.id} session={session} />
+        <FontScaleLimit>
+          <SessionScanner key={session.id} session={session} />
+        </FontScaleLimit>
       ) : (
         <Screen>
           <ActiveSessionView fallbackHeader={<ScreenHeader title={title} />}>
