@@ -23,8 +23,11 @@ const ITEMS = [
   { ...buildItemSeed('Sea salt', EXPECTED_UNITS), origin: 'manual' as const },
 ].map((item) => ({ ...item, barcode: SHARED_BARCODE, unitCost: toUnitCost(1) }));
 
-/** Matches the expected quantity, every difference and value that the openers produce, their percentage and severity. */
-export const HIDDEN_VALUE_PATTERN = /\b7,?3\d\d\b|99\.\d%|critical/i;
+/**
+ * Matches the expected quantity, every difference and value that the openers produce, and their percentage.
+ * "Critical" matches only beside an item or a number, because Settings and the Paywall always contain the word.
+ */
+export const HIDDEN_VALUE_PATTERN = /\b7,?3\d\d\b|99\.\d%|[,·] critical|critical[:,] \d|\d (more )?critical/i;
 
 /** Launches the app with a session of `countMode`, and navigates to one screen or overlay. */
 export type ScreenOpener = (countMode: CountMode) => Promise<unknown>;
