@@ -47,7 +47,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const color = CONTENT_COLORS[variant];
+  // A disabled primary button often says what is missing, so it turns grey instead of fading.
+  const isMuted = disabled && variant === 'primary';
+  const color = isMuted ? 'neutral' : CONTENT_COLORS[variant];
   const iconSize = isCompact ? 16 : 18;
   return (
     <Touchable
@@ -57,7 +59,7 @@ export function Button({
       disabled={disabled || isLoading}
       hitSlop={isCompact ? SPACING.xs : undefined}
       onPress={onPress}
-      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      style={[styles.button, styles[variant], isMuted && styles.muted, isCompact && styles.compact, style]}
     >
       {isLoading && <ActivityIndicator color={getContentColor(theme, color)} />}
       {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
@@ -86,5 +88,6 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   text: { paddingHorizontal: SPACING.sm },
   danger: { backgroundColor: tones.red.container },
+  muted: { opacity: 1, backgroundColor: colors.border },
   label: { flexShrink: 1 },
 }));

@@ -29,7 +29,7 @@ export function Touchable({ children, disabled = false, style, ...touchableProps
       disabled={disabled}
       rippleColor={pressedOverlay}
       underlayColor={pressedOverlay}
-      style={[style, disabled && styles.disabled]}
+      style={[disabled && styles.disabled, style]}
       {...touchableProps}
     >
       {/* TouchableRipple accepts exactly one child. */}
