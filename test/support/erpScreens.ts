@@ -6,7 +6,7 @@ import { enterText, launchApp, pressButton } from './renderApp';
 
 export async function openSyncScreen() {
   await pressButton(/^ERP sync/);
-  await screen.findByLabelText(/^Waiting to upload/);
+  await screen.findByLabelText(/^(Waiting to upload|Not uploaded)/);
 }
 
 export async function launchSyncScreen(dependencies: AppDependencies) {

@@ -34,15 +34,16 @@ export function SyncBanner({ session, pendingCount, status, progressFraction }: 
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const lastSyncText = useLastSyncText(session);
+  const label = isReadOnly(session) ? t('erp.sync.notUploaded') : t('erp.sync.waiting');
   return (
     <Card variant="banner">
       <View style={styles.header}>
         <AppText aria-hidden variant="overline" color="neutral">
-          {t('erp.sync.waiting')}
+          {label}
         </AppText>
         {!isReadOnly(session) && <Badge tone={STATUS_TONES[status]} label={t(`erp.sync.status.${status}`)} />}
       </View>
-      <View accessible aria-label={`${t('erp.sync.waiting')}: ${formatInteger(pendingCount)}`} style={styles.figure}>
+      <View accessible aria-label={`${label}: ${formatInteger(pendingCount)}`} style={styles.figure}>
         <AppText variant="display">{formatInteger(pendingCount)}</AppText>
         <AppText color="neutral">{t('erp.sync.countUnit', { count: pendingCount })}</AppText>
       </View>

@@ -21,7 +21,7 @@ export function SourceCard({ file, fileState, destination, detail }: ReviewProps
         <ListRow
           icon="file-text"
           title={file.name}
-          maxTitleLineCount={1}
+          maxTitleLineCount={2}
           subtitle={detail}
           trailing={
             <Button

@@ -11,7 +11,7 @@ export const backup = {
     toReview: 'To review',
     addedItems_one: "1 counted item isn't in your list yet and will be added.",
     addedItems_other: "{{count, number}} counted items aren't in your list yet and will be added.",
-    hasConflicts: 'Pending items take their count. Yours are replaced only where you choose.',
+    hasConflicts: "Items you haven't counted get the other phone's count. Yours change only where you choose.",
     noConflicts: 'No item was counted on both phones, so there is nothing to review.',
     upToDate: { title: 'Nothing new in this file', message: 'Every count in it has been combined already.' },
     reviewTitle: 'Counted on both phones',

@@ -74,6 +74,7 @@ export const erp = {
   sync: {
     title: 'ERP sync',
     waiting: 'Waiting to upload',
+    notUploaded: 'Not uploaded',
     countUnit_one: 'count',
     countUnit_other: 'counts',
     lastSync: 'last sync {{time}}',
@@ -116,7 +117,8 @@ export const erp = {
     title_other: 'Make {{count, number}} stock changes?',
     blindTitle: 'Change stock in Odoo?',
     message_one: "{{count, number}} count will be applied on {{host}}. This can't be undone from here.",
-    message_other: "{{count, number}} counts will be applied on {{host}}. This can't be undone from here.",
+    message_other:
+      "{{count, number}} counts will be applied on {{host}}. Only those that differ change the stock. This can't be undone from here.",
     blindNote: 'This is a blind count, so finish it first if you want to see the differences.',
     confirm: 'Apply now',
   },
