@@ -21,8 +21,11 @@ export function assertUncompressedSize(bytes: Uint8Array): void {
 export function assertWithinRowLimit(sheet: WorkSheet): void {
   // When `sheetRows` truncates a worksheet, `!fullref` holds its declared range.
   const range: unknown = sheet['!fullref'] ?? sheet['!ref'];
-  if (typeof range === 'string' && utils.decode_range(range).e.r + 1 >= MAX_ROW_NUMBER) {
-    throw createRowLimitError(`The worksheet has range=${range}`);
+  const rangeRowCount = typeof range === 'string' ? utils.decode_range(range).e.r + 1 : 0;
+  // A hyperlink can add a row outside the range.
+  const rowCount = Math.max(rangeRowCount, sheet['!data']?.length ?? 0);
+  if (rowCount >= MAX_ROW_NUMBER) {
+    throw createRowLimitError(`The worksheet has rowCount=${rowCount}`);
   }
 }
 
