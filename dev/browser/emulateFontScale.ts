@@ -33,7 +33,10 @@ function shrinkOverflowingText(): void {
   }
 }
 
-/** Applies a phone's text size setting, which react-native-web ignores. Call it before the first render. */
+/**
+ * Applies a phone's text size setting, which react-native-web ignores. Call it before the first render.
+ * A window resize resets the `fontScale` that mounted components read from `useWindowDimensions`.
+ */
 export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (dimension) => ({ ...getDimensions(dimension), fontScale });

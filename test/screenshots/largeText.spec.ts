@@ -5,11 +5,12 @@ import type { LaunchOptions } from '../../dev/launchOptions';
 import { changeOdooStock, openApplyDialog, submitConnectionForm } from '../browser/erp';
 import { cameraTest, writeCameraVideo } from '../browser/fakeCapture';
 import { pickFile } from '../browser/importing';
-import { captureScreen, clickButton, openApp, openTab, SMALL_PHONE } from '../browser/preview';
+import { captureScreen, clickButton, getButton, openApp, openTab, SMALL_PHONE } from '../browser/preview';
 import { openReportPreview } from '../browser/reports';
 import { openScanner, scanWithHandheld } from '../browser/scanner';
 
 const FONT_SCALE = 2;
+const UPLOAD_TIMEOUT_MS = 60_000;
 const RICE_PRODUCT_ID = 4;
 
 function openWithLargeText(page: Page, launchOptions: LaunchOptions = {}) {
@@ -64,11 +65,26 @@ test('counting with large text', async ({ page }) => {
 
   await clickButton(page, /^Olive oil.*, OL-1002/);
   await captureScreen(page, 'large-text-item', 'Save and next');
+});
+
+test('counting with large text on a small phone', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE);
+  await openWithLargeText(page, { sessions: ['grocery'] });
+  await openTab(page, 'Count');
+  await clickButton(page, /^Olive oil.*, OL-1002/);
   await clickButton(page, '6');
   await captureScreen(page, 'large-text-item-small', 'Add: 44');
   await clickButton(page, 'Add: 44');
   await captureScreen(page, 'large-text-item-saved-small', 'Saved 44');
+});
+
+test('longest names and largest numbers with large text on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await openWithLargeText(page, { sessions: ['extremes'] });
+  await openTab(page, 'Count');
+  await captureScreen(page, 'large-text-count-list-extremes-small', 'Location and order');
+  await clickButton(page, /BULK-0001/);
+  await captureScreen(page, 'large-text-item-extremes-small', 'Count item');
 });
 
 test('reports and Settings with large text', async ({ page }) => {
@@ -103,6 +119,7 @@ test('ERP sync with large text', async ({ page }) => {
   await openApplyDialog(page);
   await captureScreen(page, 'large-text-erp-confirm', /stock changes/);
   await clickButton(page, 'Apply now');
+  await getButton(page, 'Dismiss message').click({ timeout: UPLOAD_TIMEOUT_MS });
   await captureSection(page, 'large-text-erp-failures', 'Needs attention');
   await clickButton(page, /^Review/);
   await captureScreen(page, 'large-text-erp-conflict', 'Odoo before');

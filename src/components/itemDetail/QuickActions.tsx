@@ -53,6 +53,6 @@ export function QuickActions({ expectedQty, onAction }: QuickActionsProps): Reac
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flexGrow: 1, minHeight: SIZES.touchTarget },
+  button: { flexGrow: 1, minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
   shrinkable: { flexShrink: 1 },
 });
