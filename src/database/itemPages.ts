@@ -149,9 +149,10 @@ async function scanIndex(
     parameters: lowerBound,
   };
   const where = joinConditions(lowerBound.length > 0 ? [boundCondition, ...conditions] : conditions, 'AND');
+  // Without the unary plus, SQLite compiles the statement a second time after the limit is bound.
   const rows = await reader.getAll<{ itemJson: string }>(
     `SELECT ${ITEM_JSON} AS itemJson FROM items INDEXED BY ${indexName}
-     WHERE ${where.sql} ORDER BY ${columns.join(', ')} LIMIT ?`,
+     WHERE ${where.sql} ORDER BY ${columns.join(', ')} LIMIT +?`,
     [...where.parameters, limit],
   );
   return rows.map((row) => JSON.parse(row.itemJson) as Item);

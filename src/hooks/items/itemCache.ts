@@ -5,6 +5,9 @@ import type { Item } from '../../domain/item';
 import { compareCursors, matchesListFilters, type ItemListQuery, type ItemPage } from '../../domain/itemList';
 import { getItemKey, ITEM_LISTS_KEY, SUMMARIES_KEY } from '../queryKeys';
 
+// A page is never mutated, so its ids are collected once and a save does not visit every loaded row.
+const itemIdsByPage = new WeakMap<ItemPage, Set<string>>();
+
 /**
  * Shows a saved count, note or recount mark on every screen without reading the loaded list pages again.
  * A change to the item's text or location needs `useReloadSessions` instead.
@@ -38,7 +41,7 @@ function updateCachedList(queryClient: QueryClient, queryKey: QueryKey, savedIte
 /** Returns `null` when only the database can tell whether `savedItem` belongs in the loaded pages. */
 function getUpdatedPages(pages: ItemPage[], query: ItemListQuery, savedItem: Item): ItemPage[] | null {
   const cursor = getItemCursor(savedItem, query);
-  const sourcePage = pages.find((page) => page.items.some((item) => item.id === savedItem.id));
+  const sourcePage = pages.find((page) => getItemIds(page).has(savedItem.id));
   // An item that sorts after the loaded pages has no target page, and arrives with a later one.
   const targetPage = matchesListFilters(savedItem, query)
     ? pages.find(({ nextCursor }) => nextCursor === null || compareCursors(cursor, nextCursor) <= 0)
@@ -54,4 +57,10 @@ function getUpdatedPages(pages: ItemPage[], query: ItemListQuery, savedItem: Ite
     }
     return { ...page, items };
   });
+}
+
+function getItemIds(page: ItemPage): Set<string> {
+  const itemIds = itemIdsByPage.get(page) ?? new Set(page.items.map((item) => item.id));
+  itemIdsByPage.set(page, itemIds);
+  return itemIds;
 }

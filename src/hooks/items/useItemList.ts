@@ -1,35 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getItemPage, PAGE_SIZE } from '../../database/itemPages';
+import { PAGE_SIZE } from '../../database/itemPages';
 import type { Item } from '../../domain/item';
-import type { ItemCursor, ItemListQuery, ItemPage } from '../../domain/itemList';
-import { getItemListKey } from '../queryKeys';
+import type { ItemListQuery } from '../../domain/itemList';
 import { useAppContext } from '../useAppContext';
-
-function flattenPages(data: InfiniteData<ItemPage>): Item[] {
-  return data.pages.flatMap((page) => page.items);
-}
+import { getItemListOptions } from './itemListOptions';
 
 /** The data holds the items of all pages loaded so far. While a changed `query` loads, it holds the previous items. */
 export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]> {
   const { database } = useAppContext();
   const isFocused = useIsFocused();
   const itemsQuery = useInfiniteQuery({
-    queryKey: getItemListKey(query),
-    queryFn: ({ pageParam }: { pageParam: ItemCursor | null }) => getItemPage(database, query, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-    select: flattenPages,
+    ...getItemListOptions(database, query),
     placeholderData: keepPreviousData,
-    // Structural sharing compares by index, so it would copy, and re-render, every row after one that moved.
-    structuralSharing: false,
     enabled: isFocused,
   });
 

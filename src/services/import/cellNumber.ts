@@ -3,7 +3,8 @@ import type { Cell } from '../spreadsheet/worksheet';
 import { readIdentifier } from './cellText';
 import { isUnitName } from './unitNames';
 
-const INTEGER_PATTERN = /^\d+$/;
+// Most cells have this form, which has one reading under either separator: "12", "8.40" or "8,4".
+const PLAIN_NUMBER_PATTERN = /^\d+(?:[.,]\d\d?)?$/;
 const FULL_WIDTH_PATTERN = /[，-９]+/g;
 const CURRENCY_PATTERN = /^(?:[A-Z]{0,2}[$€£¥₹]|USD|EUR|GBP|CHF)\s*|\s?(?:[$€£¥₹]|USD|EUR|GBP|CHF)$/g;
 const WORD_SUFFIX_PATTERN = /^(.*\d) ?([a-zü]+)\.?$/i;
@@ -18,7 +19,7 @@ interface NumberText {
 
 /** Separates the number from its currency or unit, and rewrites the accounting forms "(3)" and "3-" as "-3". */
 export function splitNumberText(cell: string): NumberText {
-  if (INTEGER_PATTERN.test(cell)) return { decimalText: cell, unit: '' };
+  if (PLAIN_NUMBER_PATTERN.test(cell)) return { decimalText: cell, unit: '' };
   const text = readIdentifier(cell)
     .replace(FULL_WIDTH_PATTERN, (characters) => characters.normalize('NFKC'))
     .replace(CURRENCY_PATTERN, '');
@@ -33,7 +34,7 @@ export function splitNumberText(cell: string): NumberText {
 /** Returns `null` when `cell` is not a number. `decimalSeparator` decides only text that has two readings. */
 export function readNumber(cell: Cell | undefined, decimalSeparator: DecimalSeparator): number | null {
   if (typeof cell !== 'string') return cell === undefined || Number.isNaN(cell) ? null : cell;
-  if (INTEGER_PATTERN.test(cell)) return Number(cell);
+  if (PLAIN_NUMBER_PATTERN.test(cell)) return Number(cell.replace(',', '.'));
   const { decimalText } = splitNumberText(cell);
   if (EXPONENT_PATTERN.test(decimalText)) return Number(decimalText.replace(',', '.'));
   return parseDecimal(decimalText, decimalSeparator) ?? listDecimalReadings(decimalText)[0] ?? null;

@@ -43,10 +43,12 @@ export function detectDecimalSeparator(table: Table, mapping: ColumnMapping): Se
 
 function collectEvidence({ headers, rows }: Table, selectedHeaders: readonly string[]): ColumnEvidence {
   const evidence: ColumnEvidence = { separators: new Set(), ambiguousNumber: null };
+  const visitedCells = new Set<string>();
   for (const columnIndex of selectedHeaders.map((header) => headers.indexOf(header))) {
     for (const { rowNumber, cells } of rows) {
       const cell = cells[columnIndex];
-      if (typeof cell !== 'string' || !SEPARATOR_PATTERN.test(cell)) continue;
+      if (typeof cell !== 'string' || visitedCells.has(cell) || !SEPARATOR_PATTERN.test(cell)) continue;
+      visitedCells.add(cell);
       const { decimalText } = splitNumberText(cell);
       const [firstSeparator, secondSeparator] = listValidSeparators(decimalText);
       if (secondSeparator) evidence.ambiguousNumber ??= { rowNumber, text: decimalText };
