@@ -6,8 +6,9 @@ import { parseScannedCode } from '../../domain/barcode';
 import { countScan } from './countScan';
 import { findScanMatches } from './findScanMatches';
 
-// A step that reads a whole table, or all rows of a session. A virtual table holds only the statement's parameters.
-const UNBOUNDED_STEP_PATTERN = /^SCAN (?!.*VIRTUAL TABLE)|\(sessionId=\?\)|AUTOMATIC/;
+// A step that reads a whole table, or all rows of a session.
+// A virtual table and the `batch` of a bulk write hold only the statement's parameters.
+const UNBOUNDED_STEP_PATTERN = /^SCAN (?!batch$|.*VIRTUAL TABLE)|\(sessionId=\?\)|AUTOMATIC/;
 
 it('looks up and saves a scan through indexes only', async () => {
   const { context, sessionId } = await createTestSession([{ sku: EAN_13 }, { sku: '', barcode: 'A100' }]);
