@@ -82,7 +82,7 @@ test('longest names and largest numbers with large text on a small phone', async
   await page.setViewportSize(SMALL_PHONE);
   await openWithLargeText(page, { sessions: ['extremes'] });
   await openTab(page, 'Count');
-  await captureScreen(page, 'large-text-count-list-extremes-small', 'Location and order');
+  await captureScreen(page, 'large-text-count-list-extremes-small', /BULK-0001/);
   await clickButton(page, /BULK-0001/);
   await captureScreen(page, 'large-text-item-extremes-small', 'Count item');
 });
