@@ -89,6 +89,14 @@ describe('the Android build', () => {
     },
   );
 
+  it('keeps its activity when a Bluetooth scanner connects', () => {
+    const activity = android.manifest.manifest.application?.[0]?.activity?.[0]?.$;
+
+    expect(activity?.['android:configChanges']?.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   it('disables cloud backup', () => {
     expect(application).toMatchObject({ 'android:allowBackup': 'false' });
   });
