@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,8 @@ const REASON_ICONS: Record<ExclusionReason, IconName> = {
 export function ExcludedItems({ session, itemCount }: { session: CountSession; itemCount: number }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  // A running sync can open the Connection screen, which the sheet would cover.
+  const isFocused = useIsFocused();
   return (
     <>
       <ListGroup>
@@ -34,7 +37,7 @@ export function ExcludedItems({ session, itemCount }: { session: CountSession; i
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>
-      {isOpen && <ExcludedItemsSheet session={session} onClose={() => setIsOpen(false)} />}
+      {isOpen && isFocused && <ExcludedItemsSheet session={session} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
