@@ -1,10 +1,20 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosResponseHeaders } from 'axios';
 
 import { throwIfCancelled } from '../../domain/cancellation';
 import { AppError } from '../../domain/errors';
 import type { HttpClient } from './types';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Throws for truncated JSON. On Android, expo/fetch resolves with the bytes received before a connection dropped. */
+function parseBody(text: string, headers: AxiosResponseHeaders, status?: number): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    if (status === 200 && headers.hasContentType('json')) throw error;
+    return text;
+  }
+}
 
 export function createAxiosHttpClient(instance: AxiosInstance, timeoutMs: number = REQUEST_TIMEOUT_MS): HttpClient {
   return {
@@ -24,6 +34,7 @@ export function createAxiosHttpClient(instance: AxiosInstance, timeoutMs: number
           signal: controller.signal,
           maxRedirects: 0,
           validateStatus: null,
+          transformResponse: parseBody,
         });
         return { status, body: data };
       } catch {
@@ -31,7 +42,7 @@ export function createAxiosHttpClient(instance: AxiosInstance, timeoutMs: number
         throwIfCancelled(signal);
         throw controller.signal.aborted
           ? new AppError('server_timeout', `${method} request exceeded timeoutMs=${timeoutMs}`)
-          : new AppError('server_unreachable', `${method} request received no response`);
+          : new AppError('server_unreachable', `${method} request received no complete response`);
       } finally {
         clearTimeout(timeoutId);
         signal?.removeEventListener('abort', abortRequest);

@@ -7,8 +7,9 @@ jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 const fetchMock = jest.requireMock<{ fetch: jest.Mock<Promise<unknown>, [Request, RequestInit]> }>('expo/fetch').fetch;
 const REQUEST: HttpRequest = { method: 'POST', url: 'https://erp.example.com/jsonrpc', body: { id: 1 } };
 
-function mockResponse(status: number, text: string) {
-  fetchMock.mockResolvedValue({ status, statusText: '', headers: new Headers(), text: async () => text });
+function mockResponse(status: number, text: string, contentType = 'application/json') {
+  const headers = new Headers({ 'content-type': contentType });
+  fetchMock.mockResolvedValue({ status, statusText: '', headers, text: async () => text });
 }
 
 afterEach(() => jest.useRealTimers());
@@ -29,6 +30,18 @@ describe('expoHttpClient', () => {
       status: 422,
       body: { name: 'odoo.exceptions.UserError' },
     });
+  });
+
+  it('resolves with the text of a body that is not JSON', async () => {
+    mockResponse(200, '<html></html>', 'text/html');
+
+    expect(await expoHttpClient.sendRequest(REQUEST)).toEqual({ status: 200, body: '<html></html>' });
+  });
+
+  it.each(['', '[{"id":1},{"i'])('reports the truncated JSON body %j as a lost connection', async (text) => {
+    mockResponse(200, text);
+
+    await expect(expoHttpClient.sendRequest(REQUEST)).rejects.toMatchObject({ code: 'server_unreachable' });
   });
 
   it('aborts a request after 30 seconds', async () => {
