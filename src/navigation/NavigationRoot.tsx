@@ -7,6 +7,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { AccessibilityLayer } from '../components/ui/AccessibilityLayer';
 import { Snackbar } from '../components/ui/Snackbar';
 import type { Theme } from '../constants/theme';
 import { useEntitlementRefresh } from '../hooks/premium/useEntitlementRefresh';
@@ -39,7 +40,9 @@ export function NavigationRoot(): ReactElement {
     >
       {/* Sheets and dialogs render in this host, where they can use queries and navigation. */}
       <Portal.Host>
-        <RootNavigator />
+        <AccessibilityLayer>
+          <RootNavigator />
+        </AccessibilityLayer>
       </Portal.Host>
       <Snackbar />
     </NavigationContainer>
