@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '../../domain/erpConnection';
@@ -47,7 +47,8 @@ export function useErpSync(sessionId: string): ErpSync {
     onSettled: async () => {
       // Reloading fails only if the database was closed meanwhile, and the sync must end in that case too.
       await reloadSessions().catch(() => undefined);
-      useErpSyncStore.setState({ runningSync: null });
+      // React Query delivers the reloaded totals a tick later, and until then the buttons would offer the old upload.
+      notifyManager.schedule(() => useErpSyncStore.setState({ runningSync: null }));
     },
   });
 
