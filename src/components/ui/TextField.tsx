@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
@@ -15,9 +15,25 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
   ref?: Ref<NativeTextInput>;
 }
 
-export function TextField({ label, helpText, errorText, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  helpText,
+  errorText,
+  value,
+  defaultValue = '',
+  onChangeText,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const hasError = errorText !== undefined;
+  // Paper would pass `defaultValue` to the input together with a `value` of its own, which React reports as an error.
+  const [typedText, setTypedText] = useState(defaultValue);
+
+  function handleTextChange(text: string): void {
+    setTypedText(text);
+    onChangeText?.(text);
+  }
+
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label">
@@ -26,6 +42,8 @@ export function TextField({ label, helpText, errorText, ...inputProps }: TextFie
       <TextInput
         mode="outlined"
         aria-label={label}
+        value={value ?? typedText}
+        onChangeText={handleTextChange}
         error={hasError}
         outlineStyle={styles.outline}
         style={[styles.input, !inputProps.multiline && styles.singleLine]}
