@@ -71,3 +71,22 @@ describe.each<[string, fc.Arbitrary<Uint8Array>]>([
     await expectConsistentDatabase(context.database);
   });
 });
+
+describe('an .xls file whose formula is longer than its record', () => {
+  it('is read to its end', async () => {
+    const numberRecordHeader = Buffer.from([0x03, 0x02, 0x0e, 0x00]);
+    const formulaRecordType = 0x0006;
+    const bytes = buildWorkbook(
+      {
+        Stock: [
+          ['sku', 'quantity'],
+          ['A', 1],
+        ],
+      },
+      'xls',
+    );
+    bytes.writeUInt16LE(formulaRecordType, bytes.indexOf(numberRecordHeader));
+
+    expect(await readFileOrError(bytes)).toMatchObject({ type: 'productList' });
+  });
+});
