@@ -11,7 +11,7 @@ export type ItemSeed = NewItem & { countedQty?: Quantity | null };
 
 export type SessionSeed = NewSession & Partial<Pick<CountSession, 'status' | 'completedAt'>> & { items: ItemSeed[] };
 
-export interface SeededSession {
+interface SeededSession {
   session: CountSession;
   items: Item[];
 }

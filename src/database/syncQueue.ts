@@ -3,7 +3,7 @@ import type { SyncMode } from '../domain/syncState';
 import { REASONS_NEEDING_REVIEW } from '../domain/syncSummary';
 import type { SqlReader, Transaction } from './database';
 
-export interface QueueEntry extends Pick<StockReference, 'erpLocationId'> {
+interface QueueEntry extends Pick<StockReference, 'erpLocationId'> {
   id: string;
 }
 

@@ -21,7 +21,7 @@ export interface ErpConnection extends ErpAccount {
   lastTestAt: Timestamp;
 }
 
-export type ParsedServerUrl = { url: string } | { errorCode: 'insecure' | 'invalid' };
+type ParsedServerUrl = { url: string } | { errorCode: 'insecure' | 'invalid' };
 
 const HTTPS_PREFIX = 'https://';
 const SCHEME_PATTERN = /^(https?:|[a-z][a-z\d+.-]*:\/\/)/i;

@@ -72,7 +72,7 @@ export type ErrorCode =
   | 'store_unavailable';
 
 /** The values that the user-facing sentence of an error code interpolates. */
-export type ErrorParameters = Record<string, string | number>;
+type ErrorParameters = Record<string, string | number>;
 
 interface AppErrorOptions extends ErrorOptions {
   parameters?: ErrorParameters;

@@ -10,7 +10,7 @@ const LEADING_GTIN_PATTERN = /^(?:01|\(01\))(\d{14})/;
 const DIGITAL_LINK_PATTERN =
   /^https?:\/\/[^?#]+?\/01\/(\d{8,14})(?![^/?#])(?:\/22\/[^/?#]+)?(?:\/10\/[^/?#]+)?(?:\/21\/([^/?#]+))?/i;
 
-export interface Gs1Data {
+interface Gs1Data {
   gtin: Gtin;
   serialNumber: string | null;
 }

@@ -1,6 +1,6 @@
 export const MIN_CLEARABLE_LINE_COUNT = 50;
 
-export interface LineReadResult {
+interface LineReadResult {
   /** The lines that were completed since the previous call. */
   newLines: string[];
   /** Whether the input should now be cleared. The reader works whether or not clearing succeeds. */

@@ -17,7 +17,7 @@ export const MAX_UNIT_COST: UnitCost = 999_999_999 * UNIT_COST_SCALE;
 
 const STOCK_VALUE_DECIMAL_COUNT = QUANTITY_DECIMAL_COUNT + UNIT_COST_DECIMAL_COUNT;
 
-export interface ItemValue {
+interface ItemValue {
   countedValue: StockValue;
   /** Negative for a shortage. */
   varianceValue: StockValue;

@@ -1,9 +1,9 @@
 import { listDecimalReadings } from './decimalText';
 import { MAX_QUANTITY, ONE_UNIT, toQuantity, toUnits, type Quantity } from './quantity';
 
-export type QuantityErrorCode = 'incomplete' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_precise' | 'too_large';
+type QuantityErrorCode = 'incomplete' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_precise' | 'too_large';
 
-export type ParsedQuantity = { quantity: Quantity; errorCode: null } | { quantity: null; errorCode: QuantityErrorCode };
+type ParsedQuantity = { quantity: Quantity; errorCode: null } | { quantity: null; errorCode: QuantityErrorCode };
 
 // A hardware keyboard has no "×" key, so "*" and "x" also multiply.
 const MULTIPLICATION_PATTERN = /[×*x]/i;

@@ -24,7 +24,7 @@ export type ScanQuestion =
   | { type: 'ambiguous'; matches: ScanMatch[] }
   | { type: 'otherLocation'; matches: ScanMatch[]; locationName: string | null };
 
-export type ScanResolution = { type: 'noMatch' } | { type: 'match'; match: ScanMatch } | ScanQuestion;
+type ScanResolution = { type: 'noMatch' } | { type: 'match'; match: ScanMatch } | ScanQuestion;
 
 /** Returns a `match` only if exactly one of `matches` is in `locationName`. */
 export function resolveMatches(matches: ScanMatch[], locationName: ScanLocation): ScanResolution {

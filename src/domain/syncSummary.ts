@@ -25,7 +25,7 @@ export interface SyncSummary {
 }
 
 /** `upload` queues items in the selected mode and sends them. `sync` sends the queue as it is. */
-export interface SyncAction {
+interface SyncAction {
   type: 'upload' | 'sync' | 'none';
   itemCount: number;
 }

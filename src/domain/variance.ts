@@ -17,7 +17,7 @@ export interface ItemQuantities {
   countedQty: Quantity | null;
 }
 
-export interface Variance {
+interface Variance {
   severity: Severity;
   /** countedQty − expectedQty. */
   differenceQty: Quantity;

@@ -2,7 +2,7 @@ import type { Timestamp } from './time';
 
 export const SCAN_ABSENCE_TIMEOUT_MS = 1500;
 
-export interface VisibilityTracker {
+interface VisibilityTracker {
   /** Camera time advances only while the camera is running. It starts paused. */
   setRunning: (isRunning: boolean) => void;
   /** Records a report of the camera, and returns whether `code` has just come into view. Ignored while paused. */

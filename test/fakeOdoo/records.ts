@@ -1,7 +1,7 @@
 import { OdooException } from './exceptions';
 import { DEFAULT_UNIT_ID, isDraftOutdated, type FakeProduct, type FakeUser, type OdooState } from './state';
 
-export type FakeRecord = Record<string, unknown> & { id: number };
+type FakeRecord = Record<string, unknown> & { id: number };
 
 export type Domain = [field: string, operator: string, value: unknown][];
 

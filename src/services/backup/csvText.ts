@@ -7,7 +7,7 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 
 const LINE_ENDING = '\r\n';
 
-export interface CsvDialect {
+interface CsvDialect {
   delimiter: ',' | ';';
   decimalSeparator: DecimalSeparator;
 }

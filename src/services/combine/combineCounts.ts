@@ -13,7 +13,7 @@ import { toImportItem } from '../import/importItem';
 import { appendItems } from '../items/appendItems';
 import { planCombination, type CombineEntry } from './planCombination';
 
-export interface CombineRequest {
+interface CombineRequest {
   sessionId: string;
   backup: Backup;
   /** A review item without a choice is left unchanged, and is listed again when the file is next combined. */

@@ -15,7 +15,7 @@ export type CountOperation =
   | { type: 'reset' }
   | { type: 'undo'; savedCount: SavedCount };
 
-export interface CountRequest {
+interface CountRequest {
   itemId: string;
   operation: CountOperation;
   method: CountMethod;

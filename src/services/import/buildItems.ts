@@ -14,7 +14,7 @@ import type { Table } from './table';
 
 const NOT_STOCKED_PATTERN = /^\s*not stocked\s*$/i;
 
-export interface BuildOptions {
+interface BuildOptions {
   mapping: ColumnMapping;
   decimalSeparator: DecimalSeparator;
   fixCodes: readonly FixCode[];

@@ -12,7 +12,7 @@ export interface AmbiguousNumber {
   text: string;
 }
 
-export interface SeparatorDetection {
+interface SeparatorDetection {
   /** `null` when the file does not settle it. */
   decimalSeparator: DecimalSeparator | null;
   /** The first imported number whose value depends on the separator. */

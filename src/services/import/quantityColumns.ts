@@ -18,7 +18,7 @@ const OTHER_FIGURE_PATTERN = new RegExp(`\\b(?:${OTHER_FIGURE_WORDS.join('|')})\
 const PERIOD_PATTERN =
   /\b20\d\d\b|\d[/.]\d+[/.]\d|^(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|q[1-4]|week \d+)$/;
 
-export interface QuantityCandidate extends QuantityColumn {
+interface QuantityCandidate extends QuantityColumn {
   rank: number;
 }
 

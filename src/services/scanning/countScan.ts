@@ -17,7 +17,7 @@ export interface ScanResult {
   savedCount?: SavedCount;
 }
 
-export interface ScanRequest {
+interface ScanRequest {
   barcode: Barcode;
   match: ScanMatch;
   /** The results of the item's other codes that are in the camera's view. Those codes are on the same pack. */

@@ -5,7 +5,7 @@ import type { AppDependencies } from '../../platform/dependencies';
 import type { AppContext } from '../context';
 import { openDatabase } from './openDatabase';
 
-export interface StartupState {
+interface StartupState {
   context: AppContext;
   activeSessionId: string | null;
   entitlement: Entitlement | null;

@@ -11,7 +11,7 @@ import { buildErpItems, buildPackBarcodes, type ProductScope } from './buildErpI
 import { fetchSnapshot } from './fetchSnapshot';
 import { splitImportProgress } from './importProgress';
 
-export interface ErpImportRequest {
+interface ErpImportRequest {
   name: string;
   locationIds: readonly number[];
   scope: ProductScope;

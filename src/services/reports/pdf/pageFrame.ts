@@ -23,7 +23,7 @@ const FOOTER_BASELINE_OFFSET = -22;
 const FOOTER_GRAY_LEVEL = 0.4;
 
 /** What surrounds the printed content of a page. */
-export interface PageFrame {
+interface PageFrame {
   paperSize: PageSize;
   runningHeader: PDFEmbeddedPage | null;
   footerFont: PDFFont;

@@ -8,7 +8,7 @@ import type { ReportData } from './reportData';
 // pdf-lib yields to the event loop after this many objects, and on a phone each yield takes a frame.
 const OBJECTS_PER_TICK = ParseSpeeds.Fast;
 
-export interface PdfAssembler {
+interface PdfAssembler {
   /** The top of the first page of `headerBytes` is drawn above every page that is appended afterwards. */
   setRunningHeader: (headerBytes: Uint8Array) => Promise<void>;
   appendPages: (partBytes: Uint8Array) => Promise<void>;
