@@ -22,5 +22,6 @@ module.exports = {
   projects: [createProject('ios', ['**/*.test.ts?(x)']), createProject('android', ['**/*.test.tsx'])],
   // With an empty cache, the first test that renders also transforms React Native.
   testTimeout: 180_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest reports a worker that takes over 500 ms to exit as a leak, and releasing a larger heap can take that long.
+  workerIdleMemoryLimit: '400MB',
 };
