@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { toQuantity } from '../../src/domain/quantity';
 import { cameraTest as test, writeCameraVideo } from '../browser/fakeCapture';
@@ -8,6 +8,11 @@ import { openScanner, scanWithHandheld } from '../browser/scanner';
 const SESSIONS = [
   { name: 'Shop', items: [{ sku: 'C1', name: 'Honey cereal', barcode: '884912129741', expectedQty: toQuantity(30) }] },
 ];
+
+async function readCountedUnits(page: Page) {
+  const label = await page.getByLabel(/^\d+ of 30 expected$/).getAttribute('aria-label');
+  return parseInt(label ?? '', 10);
+}
 
 test('counts a barcode that is decoded from the camera image', async ({ page, context }) => {
   writeCameraVideo('0884912129741');
@@ -19,11 +24,16 @@ test('counts a barcode that is decoded from the camera image', async ({ page, co
 });
 
 test('counts 200 back-to-back handheld scans', async ({ page }) => {
+  // Every scan flushes to disk, so the total duration depends on the machine. Each scan has its own timeout instead.
+  test.setTimeout(0);
   await openScanner(page, { sessions: SESSIONS });
 
   await scanWithHandheld(page, ...Array<string>(200).fill('C1'), 'LAST');
 
-  await expect(page.getByText('No item has this code')).toBeVisible({ timeout: 60_000 });
+  for (let scanCount = 1; scanCount <= 200; scanCount++) {
+    await expect.poll(() => readCountedUnits(page)).toBeGreaterThanOrEqual(scanCount);
+  }
+  await expect(page.getByText('No item has this code')).toBeVisible();
   await expect(page.getByLabel('200 of 30 expected', { exact: true })).toBeVisible();
 });
 
