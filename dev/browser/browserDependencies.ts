@@ -7,8 +7,8 @@ import { toPickedFile } from '../blobFile';
 import { createMemoryFileStorage, type MemoryFileStorage } from '../memoryFileStorage';
 import { createMemorySecureStorage } from '../memorySecureStorage';
 import { devServerPrinter } from '../printer/devServerPrinter';
-import { unencryptedDatabaseOpener } from '../unencryptedDatabaseOpener';
 import { createBrowserCamera } from './browserCamera';
+import { browserDatabaseOpener } from './browserDatabaseOpener';
 
 const browserAppearance: NativeAppearance = {
   setColorScheme(scheme) {
@@ -43,7 +43,7 @@ export function createBrowserDependencies(): Partial<AppDependencies> {
   return {
     appearance: browserAppearance,
     camera: createBrowserCamera(),
-    databaseOpener: unencryptedDatabaseOpener,
+    databaseOpener: browserDatabaseOpener,
     filePicker: browserFilePicker,
     fileStorage,
     printer: devServerPrinter,
