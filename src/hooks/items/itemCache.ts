@@ -20,7 +20,7 @@ export function updateCachedItem(queryClient: QueryClient, savedItem: Item): voi
   void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
 }
 
-/** For a removed item. Its own query is left alone, because reading it again would fail while its screen closes. */
+/** For a removed item. Its own query is not invalidated, because reading it again would fail while its screen closes. */
 export function invalidateItemLists(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: ITEM_LISTS_KEY });
   void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });

@@ -20,10 +20,10 @@ export function useItemList(query: ItemListQuery): UseInfiniteQueryResult<Item[]
 
   // Saves can move every loaded row out of the filter, which leaves nothing to scroll to the end of.
   const { data: items = [], hasNextPage, isFetching, isSuccess, fetchNextPage } = itemsQuery;
-  const needsRefill = isFocused && isSuccess && !isFetching && hasNextPage && items.length < PAGE_SIZE;
+  const needsNextPage = isFocused && isSuccess && !isFetching && hasNextPage && items.length < PAGE_SIZE;
   useEffect(() => {
-    if (needsRefill) void fetchNextPage();
-  }, [fetchNextPage, needsRefill]);
+    if (needsNextPage) void fetchNextPage();
+  }, [fetchNextPage, needsNextPage]);
 
   return itemsQuery;
 }
