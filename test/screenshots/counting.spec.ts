@@ -5,6 +5,7 @@ import {
   captureScreen,
   clickButton,
   getButton,
+  LARGE_PHONE,
   openApp,
   openTab,
   scrollToElement,
@@ -147,7 +148,7 @@ test('archived count', async ({ page }) => {
   await captureScreen(page, 'item-archived', 'By hand');
 });
 
-for (const [deviceName, viewport] of Object.entries({ small: SMALL_PHONE, tablet: TABLET })) {
+for (const [deviceName, viewport] of Object.entries({ small: SMALL_PHONE, large: LARGE_PHONE, tablet: TABLET })) {
   test(`longest names and largest numbers, ${deviceName}`, async ({ page }) => {
     await page.setViewportSize(viewport);
     await openCountList(page, { sessions: ['extremes'], subscription: 'active' });
