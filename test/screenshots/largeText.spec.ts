@@ -5,7 +5,15 @@ import type { LaunchOptions } from '../../dev/launchOptions';
 import { changeOdooStock, openApplyDialog, submitConnectionForm } from '../browser/erp';
 import { cameraTest, writeCameraVideo } from '../browser/fakeCapture';
 import { pickFile } from '../browser/importing';
-import { captureScreen, clickButton, getButton, openApp, openTab, SMALL_PHONE } from '../browser/preview';
+import {
+  captureScreen,
+  clickButton,
+  getButton,
+  openApp,
+  openTab,
+  scrollToElement,
+  SMALL_PHONE,
+} from '../browser/preview';
 import { openReportPreview } from '../browser/reports';
 import { openScanner, scanWithHandheld } from '../browser/scanner';
 
@@ -20,12 +28,12 @@ function openWithLargeText(page: Page, launchOptions: LaunchOptions = {}) {
 /** Scrolls `text` to the top of its scroll view, then captures the screen. */
 async function captureSection(page: Page, name: string, text: string) {
   const heading = page.getByText(text, { exact: true }).filter({ visible: true }).first();
-  await heading.evaluate((element) => element.scrollIntoView());
+  await scrollToElement(heading);
   await captureScreen(page, name, text);
 }
 
 test('first import with large text', async ({ page }) => {
-  await openWithLargeText(page);
+  await openWithLargeText(page, { pauseTimers: true });
   await captureScreen(page, 'large-text-empty', 'Start your first count');
   await pickFile(page, 'Import spreadsheet', 'grocery.csv');
   await captureScreen(page, 'large-text-import', 'Import 9 items, skip 1');
@@ -111,7 +119,7 @@ test('ERP import with large text', async ({ page }) => {
 });
 
 test('ERP sync with large text', async ({ page }) => {
-  await openWithLargeText(page, { subscription: 'active', sessions: [{ erpLogin: 'manager' }] });
+  await openWithLargeText(page, { subscription: 'active', sessions: [{ erpLogin: 'manager' }], pauseTimers: true });
   await clickButton(page, /^ERP sync/);
   await captureScreen(page, 'large-text-erp-sync', /counts as draft/);
 
