@@ -155,5 +155,6 @@ async function scanIndex(
      WHERE ${where.sql} ORDER BY ${columns.join(', ')} LIMIT +?`,
     [...where.parameters, limit],
   );
+  // ITEM_JSON has one key for each field of Item.
   return rows.map((row) => JSON.parse(row.itemJson) as Item);
 }
