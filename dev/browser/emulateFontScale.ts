@@ -41,6 +41,7 @@ export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (dimension) => ({ ...getDimensions(dimension), fontScale });
 
+  // The declared types describe React Native's classes, not the react-native-web objects.
   for (const component of [Text, TextInput] as unknown as WebTextComponent[]) {
     const { render } = component;
     component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
