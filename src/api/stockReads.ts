@@ -2,7 +2,7 @@ import { getStockKey, type Quant } from '../domain/erpStock';
 import { toQuantity } from '../domain/quantity';
 import type { OdooClient } from './odooClient';
 import { searchRecords, type DomainCondition } from './records';
-import { readBoolean, readNumber, readOptionalId, readReference } from './responseValues';
+import { readArray, readBoolean, readNumber, readOptionalId, readRecord, readReference } from './responseValues';
 
 const QUANT_FIELDS = [
   'product_id',
@@ -43,11 +43,18 @@ export function fetchQuants(client: OdooClient, { locationIds, productIds, onPag
   });
 }
 
-/** Returns the stock keys at both ends of each adjustment that was made under `idempotencyKey`. */
+/** Returns 0 if there is no stock move. Every move that is created later has a higher id. */
+export async function fetchLastMoveId({ callMethod }: OdooClient): Promise<number> {
+  const keywordArguments = { domain: [], fields: ['id'], order: 'id desc', limit: 1 };
+  const [move] = readArray(await callMethod({ model: 'stock.move', method: 'search_read', keywordArguments }));
+  return move === undefined ? 0 : readNumber(readRecord(move).id);
+}
+
+/** Returns the stock keys at both ends of each adjustment that matches `filter`. */
 export async function fetchAdjustedStockKeys(
   client: OdooClient,
   productIds: number[],
-  idempotencyKey: string,
+  filter: { idempotencyKey: string } | { afterMoveId: number },
 ): Promise<Set<string>> {
   const stockKeys = await searchRecords(client, {
     model: 'stock.move',
@@ -56,7 +63,7 @@ export async function fetchAdjustedStockKeys(
       ['state', '=', 'done'],
       ['product_id', 'in', productIds],
       // Versions 17 and 18 can append the user's name to the reference.
-      ['reference', 'like', idempotencyKey],
+      'idempotencyKey' in filter ? ['reference', 'like', filter.idempotencyKey] : ['id', '>', filter.afterMoveId],
     ],
     fields: ['product_id', 'location_id', 'location_dest_id'],
     parseRecord: (move) =>

@@ -15,6 +15,7 @@ export const ERP_COLUMNS = [
   'syncError',
   'conflictQty',
   'draftQty',
+  'lastMoveId',
   'unconfirmedQty',
   'idempotencyKey',
 ] as const;

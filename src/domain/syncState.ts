@@ -49,6 +49,8 @@ export interface ErpFields {
   conflictQty: Quantity | null;
   /** The draft that this app has left in the ERP. */
   draftQty: Quantity | null;
+  /** The ERP's newest stock move at the read before the last upload. A later adjustment has applied the draft. */
+  lastMoveId: number | null;
   /** The quantity of a write whose outcome is unknown. It is stored before the request is sent. */
   unconfirmedQty: Quantity | null;
   /** Set when the unconfirmed write is an apply. It names the resulting stock move in the ERP. */
@@ -67,6 +69,7 @@ export const DEFAULT_ERP_FIELDS: ErpFields = {
   syncState: 'none',
   syncMode: null,
   draftQty: null,
+  lastMoveId: null,
   ...NO_FAILURE,
   ...NO_UNCONFIRMED_WRITE,
 };
@@ -84,6 +87,7 @@ export function getErpFields(item: ErpFields): ErpFields {
     syncError: item.syncError,
     conflictQty: item.conflictQty,
     draftQty: item.draftQty,
+    lastMoveId: item.lastMoveId,
     unconfirmedQty: item.unconfirmedQty,
     idempotencyKey: item.idempotencyKey,
   };
@@ -94,6 +98,12 @@ export function hasMovementOffset(item: ErpFields): boolean {
   return item.movementOffsetQty !== 0;
 }
 
+/** Returns the quantity of the last draft that this app sent, confirmed or not. */
+export function getSentDraft(item: ErpFields): Quantity | null {
+  const unconfirmedDraftQty = item.idempotencyKey === null ? item.unconfirmedQty : null;
+  return unconfirmedDraftQty ?? item.draftQty;
+}
+
 /** A changed count needs uploading again. A reset dequeues the item, or queues the removal of its draft. */
 export function getErpChangesAfterCount(
   item: ErpFields & { countedQty: Quantity | null },
@@ -102,8 +112,7 @@ export function getErpChangesAfterCount(
 ): Partial<ErpFields> {
   if (newQty === item.countedQty && newOffsetQty === item.movementOffsetQty) return {};
   if (newQty === null) {
-    const hasUnconfirmedDraft = item.unconfirmedQty !== null && item.idempotencyKey === null;
-    const hasDraft = item.draftQty !== null || hasUnconfirmedDraft;
+    const hasDraft = getSentDraft(item) !== null;
     return { ...NO_FAILURE, movementOffsetQty: 0, syncState: hasDraft ? 'queued' : 'none', syncMode: null };
   }
   const staysQueued = item.syncState === 'queued' && item.countedQty !== null;

@@ -2,7 +2,7 @@ import type { CountedErpItem } from './erpItem';
 import { getUploadRestriction, listAttributableQuants, roundQuantity, sumQuants, type Quant } from './erpStock';
 import type { Item } from './item';
 import type { Quantity } from './quantity';
-import type { SyncFailureReason } from './syncState';
+import { getSentDraft, type SyncFailureReason } from './syncState';
 
 export interface UploadPlan {
   item: CountedErpItem;
@@ -12,6 +12,15 @@ export interface UploadPlan {
   baselineQty: Quantity;
   currentQty: Quantity;
   hasStockMoved: boolean;
+  lastMoveId: number;
+}
+
+/** What the read before a write has shown for one item. */
+interface ItemStock {
+  isTracked: boolean;
+  quants: readonly Quant[];
+  isDraftApplied: boolean;
+  lastMoveId: number;
 }
 
 export function getTargetQuantity(item: CountedErpItem, decimalCount: number): Quantity {
@@ -26,7 +35,7 @@ export function getOwnDraft(item: Item, quant: Quant | null): Quantity | null {
 /** Compares an item with the ERP's current rows. Returns the reason instead of a plan if no write can be correct. */
 export function planUpload(
   item: CountedErpItem,
-  { isTracked, quants }: { isTracked: boolean; quants: readonly Quant[] },
+  { isTracked, quants, isDraftApplied, lastMoveId }: ItemStock,
   decimalCount: number,
 ): UploadPlan | SyncFailureReason {
   const restriction = getUploadRestriction(isTracked, quants);
@@ -37,18 +46,9 @@ export function planUpload(
   if (targetQty < 0) return 'negative_target';
 
   const currentQty = roundQuantity(sumQuants(quants), decimalCount);
-  const storedBaselineQty = roundQuantity(item.baselineQty, decimalCount);
-  const appliedDraftQty = currentQty === storedBaselineQty ? null : getReviewedDraft(item, quant);
-  const baselineQty = appliedDraftQty ?? storedBaselineQty;
+  // Against the stored baseline, the draft's own adjustment would count as movement and could be applied twice.
+  const appliedDraftQty = isDraftApplied ? getSentDraft(item) : null;
+  const baselineQty = appliedDraftQty ?? roundQuantity(item.baselineQty, decimalCount);
   const hasStockMoved = currentQty !== baselineQty && currentQty !== targetQty;
-  return { item, quant, targetQty, baselineQty, currentQty, hasStockMoved };
-}
-
-/**
- * Returns the quantity of a confirmed draft that is no longer in the ERP. If the stock has changed too, the draft
- * is taken as applied there. Otherwise its own adjustment would count as movement and could be applied twice.
- */
-function getReviewedDraft(item: Item, quant: Quant | null): Quantity | null {
-  const hasDraftInErp = quant !== null && quant.draftQty !== null;
-  return hasDraftInErp || item.unconfirmedQty !== null ? null : item.draftQty;
+  return { item, quant, targetQty, baselineQty, currentQty, hasStockMoved, lastMoveId };
 }

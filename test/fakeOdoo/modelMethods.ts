@@ -16,6 +16,7 @@ export interface MethodArguments {
   ids?: number[];
   domain?: Domain;
   fields?: string[];
+  order?: 'id' | 'id desc';
   limit?: number;
   allfields?: string[];
   group_ext_id?: string;
@@ -52,6 +53,7 @@ export function callModelMethod(environment: CallEnvironment, call: ModelCall): 
     case 'search_read':
       return listRecords(state, user)
         .filter((record) => (record.active !== false || context.active_test === false) && matchesDomain(record, domain))
+        .sort((left, right) => (call.order === 'id desc' ? right.id - left.id : left.id - right.id))
         .slice(0, call.limit)
         .map((record) => pickFields(record, fields));
     default:

@@ -94,18 +94,28 @@ function applyQuantity({ state, user, context }: CallEnvironment, quant: FakeQua
   const needsLot = getExistingRecord(state.products, quant.productId).tracking && !quant.lotId;
   if (needsLot && state.majorVersion <= 18) return setDraft(quant, quantity);
 
-  const quantityChange = roundToPrecision(state, quantity - quant.quantity);
-  const name = context.inventory_name ?? `Product Quantity ${quantityChange === 0 ? 'Confirmed' : 'Updated'}`;
+  const name = context.inventory_name ?? `Product Quantity ${quantity === quant.quantity ? 'Confirmed' : 'Updated'}`;
   const appendsUserName = quant.draft !== undefined && [17, 18].includes(state.majorVersion);
+  adjustQuant(state, quant, quantity, appendsUserName ? `${name} (${user.name})` : name);
+}
+
+function adjustQuant(state: OdooState, quant: FakeQuant, quantity: number, reference: string) {
   state.moves.push({
     id: state.moves.length + 1,
     productId: quant.productId,
     locationId: quant.locationId,
-    quantityChange,
-    reference: appendsUserName ? `${name} (${user.name})` : name,
+    quantityChange: roundToPrecision(state, quantity - quant.quantity),
+    reference,
   });
   quant.quantity = quantity;
   quant.draft = undefined;
+}
+
+/** A reviewer applies the drafts in Odoo's own count screen. */
+export function applyDrafts(state: OdooState, quants: FakeQuant[]) {
+  for (const quant of quants) {
+    if (quant.draft) adjustQuant(state, quant, quant.draft.quantity, 'Product Quantity Updated');
+  }
 }
 
 export function writeDraftDifference(state: OdooState, quantIds: number[], difference: number) {

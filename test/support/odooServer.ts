@@ -6,6 +6,7 @@ import { createEmptyState, getTestLogin, STOCK_LOCATION_ID, type TestLoginName }
 import { createAxiosHttpClient } from '../../src/platform/http/axiosHttpClient';
 import { createFakeOdoo, isWriteCall } from '../fakeOdoo/fakeOdoo';
 import { LOOPBACK_CERTIFICATE, startHttpsServer } from '../fakeOdoo/httpsServer';
+import { applyDrafts, clearDrafts } from '../fakeOdoo/quantMethods';
 import { insertQuant, moveStock, type FakeProduct, type FakeQuant, type OdooState } from '../fakeOdoo/state';
 import { registerCleanup } from './cleanup';
 
@@ -57,6 +58,11 @@ export async function startOdooServer(options: OdooServerOptions = {}) {
     getDraft: (productId: number) => listQuants(productId).find(({ draft }) => draft)?.draft?.quantity ?? null,
     shipStock: (productId: number, units: number) =>
       moveStock(odoo.state, { productId, locationId: STOCK_LOCATION_ID }, -units),
+    applyDraft: (productId: number) => applyDrafts(odoo.state, listQuants(productId)),
+    discardDraft: (productId: number) => {
+      const quantIds = listQuants(productId).map(({ id }) => id);
+      clearDrafts(odoo.state, quantIds);
+    },
     listWriteCalls: () => odoo.calls.filter(isWriteCall),
     /** Runs `action` once, after the server has committed the next write and before the client gets its response. */
     runDuringNextWrite: (action: () => unknown) => {

@@ -80,6 +80,7 @@ export const ITEM_CSV_COLUMNS: CsvColumns<BackupItem> = {
   syncError: { header: 'syncError', codec: nullableTextCodec },
   conflictQty: { header: 'conflictQty', codec: nullableErpQuantityCodec },
   draftQty: { header: 'draftQty', codec: nullableErpQuantityCodec },
+  lastMoveId: { header: 'lastMoveId', codec: nullableIdCodec },
   unconfirmedQty: { header: 'unconfirmedQty', codec: nullableErpQuantityCodec },
   idempotencyKey: { header: 'idempotencyKey', codec: nullableTextCodec },
 };

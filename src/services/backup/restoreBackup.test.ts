@@ -35,6 +35,7 @@ const ERP_FIELDS: ErpFields = {
   syncError: 'Locked, try later',
   conflictQty: toQuantity(4),
   draftQty: toQuantity(5),
+  lastMoveId: 0,
   unconfirmedQty: toQuantity(6),
   idempotencyKey: 'key-1',
 };

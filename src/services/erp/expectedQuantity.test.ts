@@ -16,7 +16,7 @@ describe('the expected quantity after importing again', () => {
   it('excludes a draft that was applied in the ERP', async () => {
     const erp = await createErpSession({ counts: [7] });
     await erp.uploadCounts('draft');
-    for (const quant of erp.listQuants(1)) Object.assign(quant, { quantity: 7, draft: undefined });
+    erp.applyDraft(1);
 
     await erp.importAgain();
 

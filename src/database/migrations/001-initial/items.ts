@@ -28,6 +28,7 @@ export const ITEMS_SCHEMA = `
     syncError TEXT,
     conflictQty INTEGER,
     draftQty INTEGER,
+    lastMoveId INTEGER,
     unconfirmedQty INTEGER,
     idempotencyKey TEXT,
 

@@ -34,7 +34,7 @@ export interface RefreshTotals {
   updatedCount: number;
 }
 
-const MERGED_FIELDS: readonly (keyof Item)[] = [...IMPORTED_FIELDS, 'unconfirmedQty', 'idempotencyKey'];
+const MERGED_FIELDS: readonly (keyof Item)[] = [...IMPORTED_FIELDS, 'lastMoveId', 'unconfirmedQty', 'idempotencyKey'];
 
 /** Imports a session's locations again. It never changes a count, or the baseline of a counted item. */
 export function refreshSession(
@@ -100,8 +100,10 @@ async function updateStoredItems(
 
 function mergeItem(item: Item, importedItem: NewErpItem): Item {
   if (item.countedQty === null) {
+    // A changed baseline already includes an applied draft, so that draft must not replace it later.
+    const lastMoveId = importedItem.baselineQty === item.baselineQty ? item.lastMoveId : null;
     // The new baseline already includes an unconfirmed apply, so recovery must not replace it later.
-    return { ...item, ...importedItem, ...(item.idempotencyKey !== null && NO_UNCONFIRMED_WRITE) };
+    return { ...item, ...importedItem, lastMoveId, ...(item.idempotencyKey !== null && NO_UNCONFIRMED_WRITE) };
   }
   // After an upload, the ERP's quantity can include the count itself or a later movement, which would falsify the variance.
   const keepsExpected = item.syncState !== 'none' || item.syncMode !== null || hasMovementOffset(item);

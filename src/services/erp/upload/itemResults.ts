@@ -12,7 +12,9 @@ export interface ItemResult {
   /** The item as it was when the step began. */
   item: Item;
   /** What is now known about the ERP. It is always stored. */
-  serverState?: Partial<Pick<ErpFields, 'baselineQty' | 'draftQty' | 'unconfirmedQty' | 'idempotencyKey'>>;
+  serverState?: Partial<
+    Pick<ErpFields, 'baselineQty' | 'draftQty' | 'lastMoveId' | 'unconfirmedQty' | 'idempotencyKey'>
+  >;
   /** What happened to the count. It is stored only if the user has not changed the item since. */
   outcome?: Partial<Pick<ErpFields, 'syncState' | 'syncFailureReason' | 'syncError' | 'conflictQty'>>;
 }
@@ -22,8 +24,8 @@ export function buildFailure(item: Item, reason: SyncFailureReason, details?: It
 }
 
 /** What the read before a write has shown. */
-export function getPlannedServerState({ item, quant, baselineQty }: UploadPlan): ItemResult['serverState'] {
-  return { baselineQty, draftQty: getOwnDraft(item, quant) };
+export function getPlannedServerState({ item, quant, baselineQty, lastMoveId }: UploadPlan): ItemResult['serverState'] {
+  return { baselineQty, lastMoveId, draftQty: getOwnDraft(item, quant) };
 }
 
 export function getAppliedServerState(appliedQty: Quantity): ItemResult['serverState'] {

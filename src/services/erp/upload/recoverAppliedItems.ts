@@ -16,7 +16,7 @@ export async function recoverAppliedItems(context: GroupContext, items: readonly
   const results: ItemResult[] = [];
   for (const [idempotencyKey, keyItems] of groupBy(items, (item) => item.idempotencyKey)) {
     if (idempotencyKey === null) continue;
-    const adjustedKeys = await fetchAdjustedStockKeys(client, listProductIds(keyItems), idempotencyKey);
+    const adjustedKeys = await fetchAdjustedStockKeys(client, listProductIds(keyItems), { idempotencyKey });
     for (const item of keyItems) {
       if (item.unconfirmedQty === null || !adjustedKeys.has(getStockKey(item))) continue;
       const isCurrentCount =
