@@ -13,18 +13,17 @@ function isControl({ type, props }: RenderedElement) {
   return type === 'TextInput' || (typeof type === 'string' && Boolean(props.onClick ?? props.onPress));
 }
 
-function listControls() {
-  const elements: RenderedElement[] = screen.UNSAFE_root.findAll(isControl);
-  return elements
-    .filter((element) => !isHiddenFromAccessibility(element))
-    .map(({ type, props }) => ({
-      role: props.role ?? props.accessibilityRole ?? (type === 'TextInput' ? 'textbox' : undefined),
-      label: props['aria-label'] ?? props.accessibilityLabel,
-    }));
+function getRoleAndLabel({ type, props }: RenderedElement) {
+  return {
+    role: props.role ?? props.accessibilityRole ?? (type === 'TextInput' ? 'textbox' : undefined),
+    label: props['aria-label'] ?? props.accessibilityLabel,
+  };
 }
 
 function listIncompleteControls() {
-  return listControls().filter(({ role, label }) => !role || !label);
+  return screen.UNSAFE_root.findAll((element) => isControl(element) && !isHiddenFromAccessibility(element))
+    .map(getRoleAndLabel)
+    .filter(({ role, label }) => !role || !label);
 }
 
 describe('the accessibility check', () => {
