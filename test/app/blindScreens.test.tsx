@@ -6,6 +6,8 @@ import { openTab, renderApp } from '../support/renderApp';
 import { HIDDEN_VALUE_PATTERN, listScreenOpeners, SCREEN_OPENERS_BY_ROUTE } from '../support/screenOpeners';
 
 const { Variance: varianceOpeners, ...blindOpenersByRoute } = SCREEN_OPENERS_BY_ROUTE;
+// The fixed text of Settings and the Paywall names the severities for every session.
+const { Settings, Paywall, ...sessionOpenersByRoute } = blindOpenersByRoute;
 
 /** Searches texts, input values and accessibility labels and hints, including those of covered screens. */
 function countHiddenValueMatches() {
@@ -30,6 +32,12 @@ describe('a blind session', () => {
     await openScreen('blind');
 
     expect(countHiddenValueMatches()).toBe(0);
+  });
+
+  it.each(listScreenOpeners(sessionOpenersByRoute))('names no critical severity: %s', async (_name, openScreen) => {
+    await openScreen('blind');
+
+    expect(queryAllByTextOrLabel(/critical/i).length).toBe(0);
   });
 
   it.each(['Dashboard', 'Reports'] as const)('has no link to the Variance table on the %s tab', async (tabName) => {
